@@ -1,0 +1,20 @@
+export const UNITS = ['pcs', 'kg', 'g', 'l', 'ml', 'pack', 'dozen'];
+
+/** The units that are weighed or poured, and so take decimals. */
+export const LOOSE_UNITS = ['kg', 'l'];
+
+export const PAYMENT_TYPES = ['paid', 'udhaar', 'split'];
+export const PAYMENT_METHODS = ['cash', 'wallet', 'bank'];
+
+/** Only currencies with two decimals. `country` is where a phone number is assumed to be. */
+export const CURRENCIES = {
+  PKR: { symbol: 'Rs', country: 'PK' },
+  AED: { symbol: 'AED', country: 'AE' },
+  SAR: { symbol: 'SAR', country: 'SA' },
+  INR: { symbol: '₹', country: 'IN' },
+  GBP: { symbol: '£', country: 'GB' },
+  USD: { symbol: '$', country: 'US' },
+};
+
+/** Every phone keeps the shop's settings under this id, so that they merge into one record. */
+export const SHOP_ID = '00000000-0000-7000-8000-000000000001';
