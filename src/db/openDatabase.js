@@ -1,0 +1,70 @@
+import { Mutex } from 'async-mutex';
+
+import migrate from '#db/migrate';
+
+function statementsOn(connection) {
+  return {
+    all: (text, values = []) => connection.getAllAsync(text, values),
+    get: (text, values = []) => connection.getFirstAsync(text, values),
+    run: (text, values = []) => connection.runAsync(text, values),
+    script: (text) => connection.execAsync(text),
+
+    /** One statement for many rows, which it reads from `json_each(?)`. Calls are the slow part. */
+    async runFor(rows, text) {
+      if (rows.length > 0) await connection.runAsync(text, [JSON.stringify(rows)]);
+    },
+  };
+}
+
+/**
+ * The shop's database, on an expo-sqlite connection. Transactions that overlap on one connection
+ * commit each other's halves, so every read and write waits its turn in one queue. Work in the
+ * queue must not wait for the network, or call `read` or `write` again.
+ *
+ * `now` is the clock that dates whatever is written.
+ */
+export default async function openDatabase(connection, now = () => Date.now()) {
+  const sql = statementsOn(connection);
+  const queue = new Mutex();
+  const listeners = new Set();
+
+  async function transact(work) {
+    await sql.script('BEGIN IMMEDIATE');
+    try {
+      const result = await work(sql);
+      await sql.script('COMMIT');
+      return result;
+    } catch (error) {
+      // After a full disk, SQLite may have rolled back by itself.
+      if (await connection.isInTransactionAsync()) await sql.script('ROLLBACK');
+      throw error;
+    }
+  }
+
+  const db = {
+    now,
+    read: (work) => queue.runExclusive(() => work(sql)),
+
+    /** A transaction that no list needs to hear of, such as saving the cart. */
+    writeQuietly: (work) => queue.runExclusive(() => transact(work)),
+
+    async write(work) {
+      const result = await db.writeQuietly(work);
+      listeners.forEach((listener) => listener());
+      return result;
+    },
+
+    /** Calls the listener after each write, until the returned function is called. */
+    onWrite(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    close: () => queue.runExclusive(() => connection.closeAsync()),
+  };
+
+  // FULL makes a confirmed bill survive a flat battery.
+  await sql.script('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await db.writeQuietly(migrate);
+  return db;
+}

@@ -1,0 +1,9 @@
+import account from '#locales/ur/account';
+import common from '#locales/ur/common';
+import counter from '#locales/ur/counter';
+import khata from '#locales/ur/khata';
+import reports from '#locales/ur/reports';
+import settings from '#locales/ur/settings';
+import stock from '#locales/ur/stock';
+
+export default { ...account, ...common, ...counter, ...khata, ...reports, ...settings, ...stock };

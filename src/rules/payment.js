@@ -1,0 +1,44 @@
+import { MAX_AMOUNT, ONE_RUPEE } from '#constants/limits';
+import { checkAmount } from '#rules/numbers';
+import Refusal from '#rules/Refusal';
+
+const NOTES = [50, 100, 500, 1000, 5000].map((note) => note * ONE_RUPEE);
+
+/**
+ * Divides a bill's total between the money handed over and the khata. With `extraToKhata`, money
+ * beyond the total pays old dues instead of coming back as change.
+ */
+export function dividePayment(total, { paymentType, cash = 0, customerId, extraToKhata }) {
+  checkAmount(cash);
+  if (paymentType === 'paid') {
+    if (cash < total) throw new Refusal('refusals.cashShort', { field: 'cash' });
+    const duesPaid = extraToKhata && customerId ? cash - total : 0;
+    return { paidCash: cash - duesPaid, creditAmount: 0, duesPaid };
+  }
+
+  if (total === 0) throw new Refusal('refusals.nothingToOwe');
+  if (!customerId) throw new Refusal('refusals.customerNeeded', { field: 'customerId' });
+  if (paymentType === 'udhaar') return { paidCash: 0, creditAmount: total, duesPaid: 0 };
+
+  if (cash <= 0 || cash >= total) throw new Refusal('refusals.splitOutOfRange', { field: 'cash' });
+  return { paidCash: cash, creditAmount: total - cash, duesPaid: 0 };
+}
+
+export function changeDue({ total, paidCash, creditAmount }) {
+  return paidCash + creditAmount - total;
+}
+
+/** What a customer is likely to hand over: the total rounded up to each size of note. */
+export function likelyCash(total) {
+  const rounded = NOTES.map((note) => Math.ceil(total / note) * note);
+  return [...new Set(rounded)].filter((cash) => cash > total && cash <= MAX_AMOUNT).slice(0, 4);
+}
+
+/** The notes that could pay a part of the total. */
+export function likelyPartPayments(total) {
+  return NOTES.filter((note) => note < total).slice(-4);
+}
+
+export function balanceAfter(balance, { creditAmount, duesPaid }) {
+  return balance + creditAmount - duesPaid;
+}

@@ -1,0 +1,69 @@
+import { isProfitPartial } from '#rules/bill';
+import { amountsPaid } from '#rules/takeBacks';
+
+// What a bill does to stock, the khata and reports. Each function takes a settled bill: the bill
+// together with the result of settleTakeBacks.
+
+/** A void bill's movements all fall on its own day, where they add up to nothing. */
+export function movementsOf(bill) {
+  const paid = amountsPaid(bill);
+  const sold = bill.lines.map((line, position) => ({
+    reason: 'sale',
+    day: bill.day,
+    productId: line.productId,
+    delta: -line.qty,
+    revenue: paid[position],
+  }));
+  const takenBack = bill.takeBacks.flatMap((takeBack) =>
+    takeBack.lines.map((line) => ({
+      reason: takeBack.reason,
+      day: bill.isVoid ? bill.day : takeBack.day,
+      productId: bill.lines[line.position].productId,
+      delta: line.qty,
+      revenue: -line.amount,
+    })),
+  );
+  return [...sold, ...takenBack]
+    .filter((movement) => movement.productId)
+    .map((movement, position) => ({ ...movement, billId: bill.id, position }));
+}
+
+/** Each entry takes the id of the bill, return or void that caused it. */
+export function entriesOf(bill) {
+  if (bill.creditAmount === 0) return [];
+
+  const credit = {
+    id: bill.id,
+    reason: 'bill',
+    direction: 1,
+    amount: bill.creditAmount,
+    debt: bill.creditLeft,
+    at: bill.completedAt,
+    day: bill.day,
+  };
+  const adjustments = bill.takeBacks
+    .filter((takeBack) => takeBack.creditBack > 0)
+    .map(({ id, reason, creditBack, at, day }) => {
+      return { id, reason, direction: -1, amount: creditBack, debt: 0, at, day };
+    });
+  return [credit, ...adjustments].map((entry) => ({
+    ...entry,
+    billId: bill.id,
+    customerId: bill.customerId,
+    isCancelled: bill.isVoid,
+  }));
+}
+
+export function refundsOf(bill) {
+  if (bill.isVoid) return [];
+  return bill.takeBacks.map(({ id, day, amount, creditBack, profit, lines }) => ({
+    id,
+    billId: bill.id,
+    day,
+    method: bill.method,
+    amount,
+    creditBack,
+    profit,
+    isProfitPartial: isProfitPartial(lines.map((line) => bill.lines[line.position])),
+  }));
+}

@@ -1,0 +1,66 @@
+import { SHOP_ID } from '#constants/trade';
+import { priceBill } from '#rules/bill';
+import { dividePayment } from '#rules/payment';
+import cancellingId from '#rules/records/cancellingId';
+import { EDITABLE_KINDS, RECORD_SCHEMAS } from '#rules/records/schemas';
+import {
+  findBadField,
+  findBadOrMissingField,
+  isId,
+  isMoment,
+  isObject,
+} from '#rules/records/values';
+import { attempt } from '#rules/Refusal';
+
+const KINDS = Object.keys(RECORD_SCHEMAS);
+
+function addsUp(bill) {
+  const { paymentType, customerId } = bill;
+  const priced = priceBill(bill);
+  const payment = dividePayment(priced.total, { paymentType, customerId, cash: bill.paidCash });
+  return (
+    priced.lines.every((line, position) => line.lineTotal === bill.lines[position].lineTotal) &&
+    priced.subtotal === bill.subtotal &&
+    priced.total === bill.total &&
+    priced.profit === bill.profit &&
+    payment.paidCash === bill.paidCash &&
+    payment.creditAmount === bill.creditAmount
+  );
+}
+
+function hasRightId({ kind, id, fields }) {
+  if (kind === 'shop') return id === SHOP_ID;
+  if (kind === 'void') return id === cancellingId(fields.billId);
+  if (kind === 'entry' && fields.reverses) return id === cancellingId(fields.reverses);
+  return isId(id) && id !== SHOP_ID;
+}
+
+function hasRightDates({ kind, fields, dates }) {
+  if (!EDITABLE_KINDS.includes(kind)) return dates === undefined;
+  return (
+    isObject(dates) &&
+    Object.keys(dates).every((name) => Object.hasOwn(fields, name) && isMoment(dates[name]))
+  );
+}
+
+function findFault(record, findField) {
+  if (!KINDS.includes(record?.kind)) return 'kind';
+  if (!isObject(record.fields)) return 'fields';
+
+  const field = findField(RECORD_SCHEMAS[record.kind], record.fields);
+  if (field !== undefined) return `fields.${field}`;
+  if (!hasRightId(record)) return 'id';
+  if (!hasRightDates(record)) return 'dates';
+  if (record.kind === 'bill' && !attempt(() => addsUp(record.fields)).value) return 'fields.total';
+  return null;
+}
+
+/** The part of a whole record that is wrong, such as 'fields.name', or null if it is sound. */
+export function recordFault(record) {
+  return findFault(record, findBadOrMissingField);
+}
+
+/** The same for an edit, which has the shape of a record but holds only the changed fields. */
+export function editFault(edit) {
+  return EDITABLE_KINDS.includes(edit?.kind) ? findFault(edit, findBadField) : 'kind';
+}

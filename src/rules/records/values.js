@@ -1,0 +1,43 @@
+import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QUANTITY } from '#constants/limits';
+import { isStorable } from '#rules/text';
+
+// Tests for the values a record may hold. They are plain functions, where forms use yup, because
+// a restore or a push runs them on every line of every bill.
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
+const LAST_MOMENT = Date.UTC(9999, 0, 1);
+
+export const between = (least, most) => (value) =>
+  Number.isInteger(value) && value >= least && value <= most;
+export const matching = (pattern) => (value) => typeof value === 'string' && pattern.test(value);
+export const oneOf = (choices) => (value) => choices.includes(value);
+export const orNull = (isValid) => (value) => value === null || isValid(value);
+export const textOf = (least, most) => (value) =>
+  typeof value === 'string' && value.length >= least && value.length <= most && isStorable(value);
+export const listOf = (isValid, most) => (value) =>
+  Array.isArray(value) && value.length > 0 && value.length <= most && value.every(isValid);
+
+export const isId = matching(UUID);
+export const isDay = matching(DAY);
+export const isMoment = between(0, LAST_MOMENT);
+export const isFlag = oneOf([true, false]);
+export const isAmount = between(0, MAX_AMOUNT);
+export const isQuantity = between(0, MAX_QUANTITY);
+export const isName = textOf(1, MAX_NAME_LENGTH);
+export const isNote = textOf(0, MAX_NOTE_LENGTH);
+
+export function isObject(value) {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+/** The first of the given fields that the schema does not know or does not accept. */
+export function findBadField(schema, fields) {
+  return Object.keys(fields).find(
+    (name) => !Object.hasOwn(schema, name) || !schema[name](fields[name]),
+  );
+}
+
+export function findBadOrMissingField(schema, fields) {
+  return findBadField(schema, fields) ?? Object.keys(schema).find((name) => !(name in fields));
+}

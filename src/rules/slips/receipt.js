@@ -1,0 +1,71 @@
+import { billNumber, lineGross } from '#rules/bill';
+import { balanceFigure } from '#rules/khataWords';
+import { balanceAfter, changeDue } from '#rules/payment';
+import { centered, line, RULE, strongLine, title } from '#rules/slips/rows';
+
+/** The rows of a settled bill's receipt. */
+export default function receiptSlip(wording, shop, bill) {
+  const { t, ltr, moment } = wording;
+  const rows = [
+    title(shop.name),
+    bill.isVoid && title(t('receipt.void')),
+    line(ltr(billNumber(bill)), moment(bill.completedAt, bill.day)),
+    bill.customerId && line(t('receipt.customer', { name: bill.customerName })),
+    RULE,
+    bill.lines.flatMap((sold) => itemRows(wording, sold)),
+    RULE,
+    totalRows(wording, bill),
+    bill.customerId && khataRows(wording, bill),
+    !bill.isVoid && bill.takeBacks.flatMap((takeBack) => returnRows(wording, bill, takeBack)),
+    RULE,
+    centered(shop.receiptFooter || t('receipt.thanks')),
+  ];
+  return rows.flat().filter(Boolean);
+}
+
+function itemRows({ t, amount, count, quantity }, sold) {
+  const qty = sold.unit === 'pcs' ? count(sold.qty) : quantity(sold.qty, sold.unit);
+  return [
+    line(sold.nameSnapshot),
+    line(t('receipt.times', { qty, price: amount(sold.unitPrice) }), amount(lineGross(sold))),
+    sold.lineDiscount > 0 && line(t('receipt.lineDiscount'), amount(-sold.lineDiscount)),
+  ];
+}
+
+function totalRows({ t, amount, money }, bill) {
+  const isByCash = bill.method === 'cash' || bill.paidCash === 0;
+  const paid = isByCash
+    ? t('receipt.paid')
+    : t('receipt.paidBy', { method: t(`methods.${bill.method}`) });
+  return [
+    line(t('receipt.subtotal'), amount(bill.subtotal)),
+    bill.billDiscount > 0 && line(t('pos.discount'), amount(-bill.billDiscount)),
+    strongLine(t('receipt.total'), money(bill.total)),
+    line(paid, amount(bill.paidCash)),
+    changeDue(bill) > 0 && line(t('checkout.change'), amount(changeDue(bill))),
+    line(t('receipt.balanceDue'), amount(bill.creditAmount)),
+  ];
+}
+
+function khataRows(wording, bill) {
+  const { t, amount } = wording;
+  const balanceNow = balanceAfter(bill.previousBalance, bill);
+  return [
+    RULE,
+    line(t('receipt.previousKhata'), balanceFigure(wording, bill.previousBalance)),
+    bill.duesPaid > 0 && line(t('checkout.paidToKhata'), amount(bill.duesPaid)),
+    strongLine(t('receipt.khataNow'), balanceFigure(wording, balanceNow)),
+  ];
+}
+
+function returnRows({ t, amount, day, quantity }, bill, takeBack) {
+  if (takeBack.lines.length === 0) return [];
+  return [
+    RULE,
+    strongLine(t('receipt.returnedOn', { day: day(takeBack.day) })),
+    ...takeBack.lines.map(({ position, qty, amount: refund }) => {
+      const { nameSnapshot: name, unit } = bill.lines[position];
+      return line(t('common.nameAndQuantity', { name, qty: quantity(qty, unit) }), amount(-refund));
+    }),
+  ];
+}

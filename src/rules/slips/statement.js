@@ -1,0 +1,26 @@
+import { balanceFigure, entryTitle } from '#rules/khataWords';
+import { centered, line, RULE, strongLine, title } from '#rules/slips/rows';
+
+/** The rows of a customer's statement. */
+export default function statementSlip(wording, shop, statement) {
+  const { t, day, shortDay, signedMoney } = wording;
+  const { customer, from, to, opening, entries, closing } = statement;
+  const entryRows = (entry) => [
+    line(
+      t('common.both', { first: shortDay(entry.day), second: entryTitle(wording, entry) }),
+      signedMoney(entry.change),
+    ),
+    ...(entry.note ? [line(`(${entry.note})`)] : []),
+  ];
+
+  return [
+    title(shop.name),
+    centered(t('khata.statementFor', { name: customer.name })),
+    centered(t('common.range', { from: day(from), to: day(to) })),
+    RULE,
+    strongLine(t('khata.broughtForward'), balanceFigure(wording, opening)),
+    ...entries.flatMap(entryRows),
+    RULE,
+    strongLine(t('khata.closingBalance'), balanceFigure(wording, closing)),
+  ];
+}

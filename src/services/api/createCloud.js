@@ -1,0 +1,26 @@
+import createClient from '#services/api/createClient';
+
+/** The server's routes, as functions. `options` are axios's, with at least the `baseURL`. */
+export default function createCloud(secrets, options) {
+  const client = createClient(secrets, options);
+  const post = async (path, body) => (await client.post(path, body)).data;
+
+  return {
+    signIn: (idToken) => post('/auth/google', { idToken }),
+    signOut: (refreshToken) => post('/auth/sign-out', { refreshToken }),
+    attach: (request) => post('/sync/attach', request),
+    push: (request) => post('/sync/push', request),
+    pull: async (params) => (await client.get('/sync/pull', { params })).data,
+    deleteAccount: () => client.delete('/account/data'),
+
+    async uploadPhoto(formPart) {
+      const form = new FormData();
+      form.append('photo', formPart);
+      return (await client.postForm('/media', form)).data.url;
+    },
+
+    async downloadPhoto(url) {
+      return new Uint8Array((await client.get(url, { responseType: 'arraybuffer' })).data);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+// A backup is lines of JSON: a header, the records, the photos, and a last line that counts them.
+export const BACKUP_FORMAT = 'tarazu-backup';
+export const BACKUP_VERSION = 1;

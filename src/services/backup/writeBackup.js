@@ -1,0 +1,70 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
+
+import { RECORDS_PER_PAGE } from '#constants/limits';
+import { dayOf } from '#rules/days';
+import { BACKUP_FORMAT, BACKUP_VERSION } from '#services/backup/format';
+import { changePhoneState } from '#services/phoneState';
+import { sweepPhotos } from '#services/photos';
+import { readShop } from '#services/shop';
+
+const jsonLine = (value) => `${JSON.stringify(value)}\n`;
+
+// The fields and dates are stored as JSON already, so they are not parsed just to be written out.
+function recordLine({ kind, id, fields, dates }) {
+  return `{"kind":"${kind}","id":"${id}","fields":${fields}${dates ? `,"dates":${dates}` : ''}}\n`;
+}
+
+async function appendRecords(sql, file, countLines) {
+  let position = 0;
+  for (;;) {
+    const rows = await sql.all(
+      'SELECT position, kind, id, fields, dates FROM records WHERE position > ? ORDER BY 1 LIMIT ?',
+      [position, RECORDS_PER_PAGE],
+    );
+    if (rows.length === 0) return;
+    await file.append(rows.map(recordLine).join(''));
+    position = rows[rows.length - 1].position;
+    countLines(rows.length);
+  }
+}
+
+async function appendPhotos(sql, file, photoFiles, countLines) {
+  const photos = await sql.all('SELECT productId, remoteUrl, fileName FROM photos');
+  for (const { fileName, ...photo } of photos) {
+    const jpeg = toBase64(await photoFiles.read(fileName));
+    await file.append(jsonLine({ kind: 'photo', ...photo, jpeg }));
+    countLines(1);
+  }
+}
+
+/** Writes the whole shop into `file`, a page at a time. Nothing else touches the shop meanwhile. */
+export async function writeBackup(db, photoFiles, file, onProgress = () => {}) {
+  // A photo whose file is gone must not cost the shop its backup.
+  await sweepPhotos(db, photoFiles);
+  return db.read(async (sql) => {
+    const { name, currency } = await readShop(sql);
+    const { total } = await sql.get(
+      'SELECT (SELECT COUNT(*) FROM records) + (SELECT COUNT(*) FROM photos) AS total',
+    );
+    let lines = 0;
+    function countLines(written) {
+      lines += written;
+      onProgress(lines / total);
+    }
+
+    const format = { format: BACKUP_FORMAT, version: BACKUP_VERSION };
+    await file.append(jsonLine({ ...format, shopName: name, currency, createdAt: db.now() }));
+    await appendRecords(sql, file, countLines);
+    await appendPhotos(sql, file, photoFiles, countLines);
+    await file.append(jsonLine({ kind: 'end', lines }));
+  });
+}
+
+export async function shareBackup(db, { files, photoFiles }, onProgress) {
+  // An earlier backup is as big as the shop, and would otherwise stay in the cache.
+  await files.clearOutgoing();
+  const file = await files.create(`tarazu-backup-${dayOf(db.now())}.jsonl`);
+  await writeBackup(db, photoFiles, file, onProgress);
+  await files.share(file.uri, 'application/octet-stream');
+  await changePhoneState(db, { lastBackupAt: db.now() });
+}

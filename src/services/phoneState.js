@@ -1,0 +1,45 @@
+// Settings and bookkeeping that belong to this phone and are never synced or backed up.
+
+const DEFAULTS = {
+  language: null,
+  theme: 'system',
+  receiptWidth: 58,
+  billLetter: 'A',
+  bestSellers: { day: null, ids: [] },
+  wantsLateSummary: false,
+  lateSummary: null,
+  setUpAt: 0,
+  lastBackupAt: null,
+  // The server's time less this phone's.
+  clockOffset: 0,
+  // Set from the first sign-in on. While it is, every change is also written to the outbox.
+  cloudShopId: null,
+  // Set only while signed in.
+  accountEmail: null,
+  deviceId: null,
+  // The number of the last change pulled, and the highest that the server has spoken of.
+  cursor: 0,
+  heard: 0,
+  lastSyncedAt: null,
+};
+
+export async function readPhoneState(sql) {
+  const rows = await sql.all('SELECT key, value FROM phoneState');
+  const saved = Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
+  return { ...DEFAULTS, ...saved };
+}
+
+export function writePhoneState(sql, changes) {
+  return sql.runFor(
+    Object.entries(changes),
+    'INSERT OR REPLACE INTO phoneState SELECT value ->> 0, value -> 1 FROM json_each(?)',
+  );
+}
+
+export function getPhoneState(db) {
+  return db.read(readPhoneState);
+}
+
+export function changePhoneState(db, changes) {
+  return db.write((sql) => writePhoneState(sql, changes));
+}

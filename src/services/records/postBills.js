@@ -1,0 +1,88 @@
+import { isProfitPartial } from '#rules/bill';
+import { entriesOf, movementsOf, refundsOf } from '#rules/postings';
+import { flatten, readRecords } from '#services/records/read';
+import settleBills from '#services/records/settleBills';
+
+/**
+ * Posts these bills, and the bills that these returns and voids name, and returns their khata
+ * entries. A return whose bill has not arrived is posted when the bill does.
+ */
+export async function postBills(sql, billRecords, takeBackRecords) {
+  const touched = await readRecords(
+    sql,
+    takeBackRecords.map((record) => record.fields.billId),
+  );
+  billRecords.forEach((record) => touched.set(record.id, record));
+  const bills = await settleBills(sql, [...touched.values()].map(flatten));
+  const entries = bills.flatMap(entriesOf);
+
+  await unpost(
+    sql,
+    bills.filter((bill) => bill.takeBacks.length > 0),
+  );
+  await insertBills(sql, bills);
+  await insertMovements(sql, bills.flatMap(movementsOf));
+  await insertEntries(sql, entries);
+  await insertRefunds(sql, bills.flatMap(refundsOf));
+  return entries;
+}
+
+// A new return or void can change what earlier ones gave back, so the bill is posted afresh.
+async function unpost(sql, bills) {
+  const ids = bills.map((bill) => bill.id);
+  await sql.runFor(
+    bills.flatMap((bill) => [bill, ...bill.takeBacks].map(({ day }) => [day, bill.id])),
+    `DELETE FROM billMovements
+     WHERE (day, billId) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+  );
+  await sql.runFor(ids, 'DELETE FROM entries WHERE billId IN (SELECT value FROM json_each(?))');
+  await sql.runFor(ids, 'DELETE FROM refunds WHERE billId IN (SELECT value FROM json_each(?))');
+}
+
+function insertBills(sql, bills) {
+  return sql.runFor(
+    bills.map(({ lines, ...bill }) => ({ ...bill, isProfitPartial: isProfitPartial(lines) })),
+    `INSERT INTO bills (id, letter, sequence, customerId, paymentType, method, total, creditAmount,
+       profit, isProfitPartial, completedAt, day, isVoid)
+     SELECT value ->> 'id', value ->> 'letter', value ->> 'sequence', value ->> 'customerId',
+       value ->> 'paymentType', value ->> 'method', value ->> 'total', value ->> 'creditAmount',
+       value ->> 'profit', value ->> 'isProfitPartial', value ->> 'completedAt', value ->> 'day',
+       value ->> 'isVoid'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET isVoid = excluded.isVoid`,
+  );
+}
+
+function insertMovements(sql, movements) {
+  return sql.runFor(
+    movements,
+    `INSERT INTO billMovements (day, billId, position, productId, reason, delta, revenue)
+     SELECT value ->> 'day', value ->> 'billId', value ->> 'position', value ->> 'productId',
+       value ->> 'reason', value ->> 'delta', value ->> 'revenue'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO NOTHING`,
+  );
+}
+
+function insertEntries(sql, entries) {
+  return sql.runFor(
+    entries,
+    `INSERT INTO entries (id, customerId, reason, direction, amount, debt, billId, isCancelled, at,
+       day, recordedAt)
+     SELECT value ->> 'id', value ->> 'customerId', value ->> 'reason', value ->> 'direction',
+       value ->> 'amount', value ->> 'debt', value ->> 'billId', value ->> 'isCancelled',
+       value ->> 'at', value ->> 'day', value ->> 'at'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO NOTHING`,
+  );
+}
+
+function insertRefunds(sql, refunds) {
+  return sql.runFor(
+    refunds,
+    `INSERT INTO refunds (billId, id, day, method, amount, creditBack, profit, isProfitPartial)
+     SELECT value ->> 'billId', value ->> 'id', value ->> 'day', value ->> 'method',
+       value ->> 'amount', value ->> 'creditBack', value ->> 'profit', value ->> 'isProfitPartial'
+     FROM json_each(?)`,
+  );
+}

@@ -1,0 +1,72 @@
+import { foldText } from '#rules/text';
+import { flatten } from '#services/records/read';
+
+export function postCustomers(sql, records) {
+  const customers = records
+    .map(flatten)
+    .map((customer) => ({ ...customer, searchText: foldText(customer.name) }));
+  return sql.runFor(
+    customers,
+    `INSERT OR REPLACE INTO customers (id, name, phone, note, creditLimit, searchText, deleted)
+     SELECT value ->> 'id', value ->> 'name', value ->> 'phone', value ->> 'note',
+       value ->> 'creditLimit', value ->> 'searchText', value ->> 'deleted'
+     FROM json_each(?)`,
+  );
+}
+
+/** Posts entries made without a bill, and returns them. */
+export async function postEntries(sql, records) {
+  const entries = records.map(flatten);
+
+  // Another phone's copy of a reversal has its own date, and takes the place of ours.
+  await sql.runFor(
+    entries.filter((entry) => entry.reverses).map((entry) => entry.id),
+    'DELETE FROM entries WHERE id IN (SELECT value FROM json_each(?))',
+  );
+  await sql.runFor(
+    entries.map((entry) => ({ ...entry, debt: isDebt(entry) ? entry.amount : 0 })),
+    `INSERT INTO entries (id, customerId, reason, direction, amount, debt, method, note, reverses,
+       at, day, recordedAt)
+     SELECT value ->> 'id', value ->> 'customerId', value ->> 'reason', value ->> 'direction',
+       value ->> 'amount', value ->> 'debt', value ->> 'method', value ->> 'note',
+       value ->> 'reverses', value ->> 'at', value ->> 'day', value ->> 'recordedAt'
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO NOTHING`,
+  );
+  await sql.runFor(
+    entries.map((entry) => entry.reverses ?? entry.id),
+    `UPDATE entries SET isCancelled = 1, debt = 0
+     WHERE id IN (SELECT reverses FROM entries WHERE reverses IN (SELECT value FROM json_each(?)))`,
+  );
+  return entries;
+}
+
+// Reversing a payment raises the balance too, but the debt is the one that the payment had covered.
+function isDebt(entry) {
+  return entry.direction === 1 && !entry.reverses;
+}
+
+/**
+ * Finds the oldest unpaid date and the last payment of the customers that these entries name.
+ * Payments cover the oldest debts first, so the balance is made of the newest ones. Counting back
+ * until they reach it reads only what is unpaid, however long the history is.
+ */
+export function refreshAges(sql, entries) {
+  return sql.runFor(
+    [...new Set(entries.map((entry) => entry.customerId))],
+    `UPDATE balances SET
+       oldestUnpaidAt = CASE WHEN balance > 0 THEN (
+         SELECT at FROM (
+           SELECT at, SUM(debt) OVER (ORDER BY at DESC, id DESC ROWS UNBOUNDED PRECEDING) AS since
+           FROM entries WHERE customerId = balances.customerId
+         )
+         WHERE since >= balances.balance LIMIT 1
+       ) END,
+       lastPaidAt = (
+         SELECT at FROM entries
+         WHERE customerId = balances.customerId AND reason = 'payment' AND isCancelled = 0
+         ORDER BY at DESC LIMIT 1
+       )
+     WHERE customerId IN (SELECT value FROM json_each(?))`,
+  );
+}

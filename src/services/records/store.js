@@ -1,0 +1,28 @@
+import { postBills } from '#services/records/postBills';
+import { postCustomers, postEntries, refreshAges } from '#services/records/postKhata';
+import { postMovements, postProducts } from '#services/records/postStock';
+
+/**
+ * Stores whole, valid records, from this phone, a pull or a restore, and posts them to the tables
+ * that lists and reports read. Order does not matter, and storing one twice changes nothing.
+ * Each replaces its stored copy, so the caller decides first which copy should stand.
+ */
+export async function storeRecords(sql, records) {
+  await sql.runFor(
+    records,
+    `INSERT INTO records (id, kind, billId, fields, dates, updatedAt)
+     SELECT value ->> 'id', value ->> 'kind', value ->> '$.fields.billId', value -> 'fields',
+       value -> 'dates', (SELECT MAX(date.value) FROM json_each(record.value, '$.dates') AS date)
+     FROM json_each(?) AS record WHERE true
+     ON CONFLICT (id) DO UPDATE
+     SET fields = excluded.fields, dates = excluded.dates, updatedAt = excluded.updatedAt`,
+  );
+
+  const ofKind = (...kinds) => records.filter((record) => kinds.includes(record.kind));
+  await postProducts(sql, ofKind('product'));
+  await postMovements(sql, ofKind('movement'));
+  await postCustomers(sql, ofKind('customer'));
+  const ownEntries = await postEntries(sql, ofKind('entry'));
+  const billEntries = await postBills(sql, ofKind('bill'), ofKind('return', 'void'));
+  await refreshAges(sql, [...ownEntries, ...billEntries]);
+}

@@ -1,0 +1,65 @@
+import { editTowards, withEdit } from '#rules/records/edits';
+import { recordFault } from '#rules/records/faults';
+import Refusal from '#rules/Refusal';
+import newId from '#services/newId';
+import { readPhoneState } from '#services/phoneState';
+import { readRecords } from '#services/records/read';
+import { storeRecords } from '#services/records/store';
+
+// How this phone changes the shop. Records are checked, stored and queued for the server, all
+// inside the caller's transaction.
+
+export function addRecords(sql, records) {
+  records.forEach(checkRecord);
+  return addCheckedRecords(sql, records);
+}
+
+export async function addCheckedRecords(sql, records) {
+  await storeRecords(sql, records);
+  await queue(
+    sql,
+    records.map((record) => ({ recordId: record.id })),
+  );
+}
+
+/** Each change is `{ id, values }`. Only values that differ from the stored ones are edited. */
+export async function editRecords(sql, changes, now) {
+  const { clockOffset } = await readPhoneState(sql);
+  const records = await readRecords(
+    sql,
+    changes.map((change) => change.id),
+  );
+
+  const edits = [];
+  for (const { id, values } of changes) {
+    if (!records.has(id)) throw new Refusal('refusals.notFound');
+    const edit = editTowards(records.get(id), values, now + clockOffset);
+    if (!edit) continue;
+    records.set(id, withEdit(records.get(id), edit));
+    edits.push(edit);
+  }
+
+  const edited = edits.map((edit) => records.get(edit.id));
+  edited.forEach(checkRecord);
+  await storeRecords(sql, edited);
+  await queue(
+    sql,
+    edits.map((edit) => ({ recordId: edit.id, editId: newId(), edit })),
+  );
+}
+
+function checkRecord(record) {
+  const fault = recordFault(record);
+  if (fault) throw new Error(`A ${record.kind} record is not valid at ${fault}`);
+}
+
+// A guest who has never signed in needs no outbox: the first sign-in queues everything.
+function queue(sql, changes) {
+  return sql.runFor(
+    changes,
+    `INSERT INTO outbox (recordId, editId, edit)
+     SELECT change.value ->> 'recordId', change.value ->> 'editId', change.value -> 'edit'
+     FROM json_each(?) AS change
+     WHERE EXISTS (SELECT 1 FROM phoneState WHERE key = 'cloudShopId' AND value != 'null')`,
+  );
+}

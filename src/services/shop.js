@@ -1,0 +1,45 @@
+import { ONE_UNIT } from '#constants/limits';
+import { SHOP_ID } from '#constants/trade';
+import { readPhoneState, writePhoneState } from '#services/phoneState';
+import { readOne } from '#services/records/read';
+import { addRecords, editRecords } from '#services/records/write';
+
+const DEFAULTS = { receiptFooter: '', lateDays: 30, lowStockDefault: 5 * ONE_UNIT };
+
+export function readShop(sql) {
+  return readOne(sql, SHOP_ID);
+}
+
+/** The `shop`, which is null until it is set up, and this phone's `preferences`. */
+export function getSettings(db) {
+  return db.read(async (sql) => {
+    const { language, theme, receiptWidth, wantsLateSummary } = await readPhoneState(sql);
+    const preferences = { language, theme, receiptWidth, wantsLateSummary };
+    return { shop: await readShop(sql), preferences };
+  });
+}
+
+/** How much the shop holds, for the questions asked before any of it is replaced or deleted. */
+export function countShop(db) {
+  return db.read((sql) =>
+    sql.get(
+      `SELECT
+         (SELECT COUNT(*) FROM products WHERE deleted = 0) AS products,
+         (SELECT COUNT(*) FROM customers WHERE deleted = 0) AS customers,
+         (SELECT COUNT(*) FROM bills) AS bills`,
+    ),
+  );
+}
+
+export function setUpShop(db, { name, currency }) {
+  return db.write(async (sql) => {
+    if (await readShop(sql)) return;
+    const fields = { name, currency, ...DEFAULTS };
+    await addRecords(sql, [{ kind: 'shop', id: SHOP_ID, fields, dates: {} }]);
+    await writePhoneState(sql, { setUpAt: db.now() });
+  });
+}
+
+export function editShop(db, values) {
+  return db.write((sql) => editRecords(sql, [{ id: SHOP_ID, values }], db.now()));
+}

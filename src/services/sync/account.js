@@ -1,0 +1,69 @@
+import Refusal from '#rules/Refusal';
+import { forgetTokens, readTokens, writeTokens } from '#services/api/tokens';
+import { changePhoneState, getPhoneState, readPhoneState } from '#services/phoneState';
+import { readShop } from '#services/shop';
+import { attach } from '#services/sync/attach';
+
+/** Who is signed in, when the phone last synced, and how many changes wait or were rejected. */
+export function getAccount(db) {
+  return db.read(async (sql) => {
+    const { accountEmail: email, lastSyncedAt } = await readPhoneState(sql);
+    const counts = await sql.get(
+      `SELECT COUNT(*) + (SELECT COUNT(*) FROM photos WHERE isUploaded = 0) AS waiting,
+         COUNT(rejection) AS rejected
+       FROM outbox`,
+    );
+    return email ? { email, lastSyncedAt, ...counts } : { email };
+  });
+}
+
+/**
+ * Proves to the server who the shopkeeper is, and stores nothing yet. The sign-in's `option` says
+ * how this phone joins the account's shop, and is null where the shopkeeper has to choose.
+ */
+export async function beginSignIn({ db, cloud }, idToken) {
+  const signIn = await cloud.signIn(idToken).catch((error) => {
+    throw error.values?.status === 401 ? new Refusal('sync.signInRefused') : error;
+  });
+  const { cloudShopId } = await getPhoneState(db);
+
+  if (cloudShopId === signIn.shop.id) return { ...signIn, option: 'resume' };
+  if (!(await db.read(readShop))) return { ...signIn, option: 'keepCloud' };
+  const isFirstUpload = !cloudShopId && !signIn.shop.currency;
+  return { ...signIn, option: isFirstUpload ? 'merge' : null };
+}
+
+export async function finishSignIn(parts, signIn, option) {
+  const { db, device } = parts;
+  const currency = (await db.read(readShop))?.currency;
+
+  // Sync stops before the tokens change, so that none of its calls can reach the new account.
+  await changePhoneState(db, { accountEmail: null });
+  await writeTokens(device.secrets, signIn);
+  try {
+    if (option === 'resume') await changePhoneState(db, { accountEmail: signIn.email });
+    else await attach(parts, { option, currency, accountEmail: signIn.email });
+  } catch (error) {
+    await forgetTokens(device.secrets);
+    if (error.values?.status !== 422) throw error;
+    throw new Refusal('sync.otherCurrency', { ours: currency, theirs: signIn.shop.currency });
+  }
+}
+
+/** The phone keeps its data and its outbox, so signing in again carries on from here. */
+export async function signOut({ db, cloud, device }) {
+  const tokens = await readTokens(device.secrets);
+  await changePhoneState(db, { accountEmail: null });
+  await forgetTokens(device.secrets);
+  // Signing out must work offline. If the server misses this, nobody holds the token any more.
+  if (tokens) cloud.signOut(tokens.refreshToken).catch(() => {});
+}
+
+export function retryRejected(db) {
+  return db.write((sql) => sql.run('UPDATE outbox SET rejection = NULL WHERE rejection NOTNULL'));
+}
+
+/** On iOS, tokens outlive a reinstall in the keychain. */
+export async function forgetStaleTokens(db, secrets) {
+  if (!(await getPhoneState(db)).accountEmail) await forgetTokens(secrets);
+}

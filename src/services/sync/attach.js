@@ -1,0 +1,51 @@
+import { eraseShop } from '#services/erase';
+import { writePhoneState } from '#services/phoneState';
+import { LinkEnded, noteReply, readLinkedState } from '#services/sync/link';
+
+const DEVICE_ID = 'deviceId';
+
+/** False on a phone whose database was copied from another's by a system backup. */
+export async function isSameDevice({ device, deviceId }) {
+  return (await device.secrets.read(DEVICE_ID)) === deviceId;
+}
+
+// An add carries its record's edits with their dates, so the edits need not be sent as well.
+function queueEverything(sql) {
+  return sql.script(`
+    DELETE FROM outbox;
+    INSERT INTO outbox (recordId) SELECT id FROM records ORDER BY position;
+    UPDATE photos SET isUploaded = 0;
+  `);
+}
+
+async function takeAttachment(sql, db, reply) {
+  const { shopId: cloudShopId, deviceId, billLetter } = reply;
+  await writePhoneState(sql, { cloudShopId, deviceId, billLetter, cursor: 0, heard: 0 });
+  await noteReply(sql, { db, deviceId }, reply);
+}
+
+/** Joins this phone to an account's shop, merging with it or giving way to it. */
+export async function attach({ db, cloud, device }, { option, currency, accountEmail }) {
+  const reply = await cloud.attach({ option, currency });
+  await device.secrets.write(DEVICE_ID, reply.deviceId);
+  await db.write(async (sql) => {
+    if (option === 'merge') await queueEverything(sql);
+    else await eraseShop(sql);
+    await writePhoneState(sql, { accountEmail, lastSyncedAt: null });
+    await takeAttachment(sql, db, reply);
+  });
+}
+
+/** Merges with the same shop again, unasked, when the server no longer knows this phone. */
+export async function attachAfresh(link) {
+  const { db, cloud, device } = link;
+  const reply = await cloud.attach({ option: 'merge' });
+  await db.write(async (sql) => {
+    const { cloudShopId } = await readLinkedState(sql, link);
+    if (reply.shopId !== cloudShopId) throw new LinkEnded();
+    await device.secrets.write(DEVICE_ID, reply.deviceId);
+    await queueEverything(sql);
+    await takeAttachment(sql, db, reply);
+  });
+  return { ...link, deviceId: reply.deviceId };
+}

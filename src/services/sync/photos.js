@@ -1,0 +1,65 @@
+import { keepPhoto, sweepPhotos } from '#services/photos';
+import { editRecords } from '#services/records/write';
+import { readLinkedState } from '#services/sync/link';
+
+const REFUSED_PHOTO = [400, 413, 415, 422];
+
+/** Uploads waiting photos. One that the server refuses stays on the phone and holds up no other. */
+export async function uploadPhotos(link) {
+  const { db, cloud, device } = link;
+  await sweepPhotos(db, device.photoFiles);
+  const waiting = await db.read((sql) => sql.all('SELECT * FROM photos WHERE isUploaded = 0'));
+
+  for (const photo of waiting) {
+    await db.read((sql) => readLinkedState(sql, link));
+    try {
+      const url = await cloud.uploadPhoto(await device.photoFiles.formPart(photo.fileName));
+      await db.write((sql) => noteUpload(sql, link, photo, url));
+    } catch (error) {
+      if (!REFUSED_PHOTO.includes(error.values?.status)) throw error;
+    }
+  }
+}
+
+async function noteUpload(sql, link, photo, url) {
+  await readLinkedState(sql, link);
+  const { changes: isStillThePhoto } = await sql.run(
+    'UPDATE photos SET isUploaded = 1, remoteUrl = ? WHERE productId = ? AND fileName = ?',
+    [url, photo.productId, photo.fileName],
+  );
+  // One that had an address was only sent again, and must not replace a newer photo.
+  if (!isStillThePhoto || photo.remoteUrl) return;
+  await editRecords(sql, [{ id: photo.productId, values: { photoRemoteUrl: url } }], link.db.now());
+}
+
+// A photo that waits for its first upload has no address, and so matches neither of these.
+const MISSING = `
+  SELECT id, photoRemoteUrl FROM products LEFT JOIN photos ON productId = id
+  WHERE photoRemoteUrl IS NOT NULL AND deleted = 0
+    AND (productId IS NULL OR remoteUrl != photoRemoteUrl)`;
+const TAKEN_AWAY = `
+  DELETE FROM photos
+  WHERE remoteUrl IS NOT NULL AND (SELECT photoRemoteUrl FROM products WHERE id = productId) IS NULL`;
+
+/** Makes this phone's photos match those that other phones gave or took away. */
+export async function downloadPhotos(link) {
+  const { db, cloud, device } = link;
+
+  for (const { id, photoRemoteUrl: remoteUrl } of await db.read((sql) => sql.all(MISSING))) {
+    const jpeg = await cloud.downloadPhoto(remoteUrl).catch(unlessNotUploaded);
+    if (!jpeg) continue;
+    await db.write(async (sql) => {
+      await readLinkedState(sql, link);
+      if (!(await sql.get(`${MISSING} AND id = ?`, [id]))) return;
+      await keepPhoto(sql, device.photoFiles, { productId: id, jpeg, remoteUrl, isUploaded: true });
+    });
+  }
+  await db.writeQuietly((sql) => sql.run(TAKEN_AWAY));
+  await sweepPhotos(db, device.photoFiles);
+}
+
+// A restored server lacks a photo until the phone that holds it has sent it again.
+function unlessNotUploaded(error) {
+  if (error.values?.status !== 404) throw error;
+  return null;
+}

@@ -1,0 +1,52 @@
+import { newerFields, withEdit } from '#rules/records/edits';
+import { writePhoneState } from '#services/phoneState';
+import { readRecords } from '#services/records/read';
+import { storeRecords } from '#services/records/store';
+import { noteReply, readLinkedState } from '#services/sync/link';
+import { removeFromOutbox } from '#services/sync/push';
+
+/** Brings in the other phones' changes, a page at a time. The counter can sell between pages. */
+export default async function pullAll(link, onProgress = () => {}) {
+  const { db, cloud, deviceId } = link;
+  for (;;) {
+    const { cursor, heard } = await db.read((sql) => readLinkedState(sql, link));
+    const page = await cloud.pull({ deviceId, heard, since: cursor });
+
+    const write = page.records.length > 0 ? db.write : db.writeQuietly;
+    await write(async (sql) => {
+      await noteReply(sql, link, page);
+      await storeRecords(sql, await underUnsentChanges(sql, page.records));
+      await writePhoneState(sql, { cursor: page.cursor });
+    });
+    if (page.cursor >= page.latest) return;
+    onProgress(page.cursor / page.latest);
+  }
+}
+
+// Lays what this phone has not sent yet over the pulled records, so it never leaves the screen.
+async function underUnsentChanges(sql, pulled) {
+  const records = new Map(pulled.map((record) => [record.id, record]));
+  const unsent = await sql.all(
+    `SELECT position, recordId, edit FROM outbox
+     WHERE recordId IN (SELECT value FROM json_each(?)) ORDER BY position`,
+    [JSON.stringify([...records.keys()])],
+  );
+  const ours = await readRecords(
+    sql,
+    unsent.map((change) => change.recordId),
+  );
+
+  const needless = [];
+  for (const change of unsent) {
+    const record = records.get(change.recordId);
+    const edit = change.edit ? JSON.parse(change.edit) : whatAddBrings(record, ours.get(record.id));
+    if (edit) records.set(record.id, withEdit(record, edit));
+    else needless.push(change);
+  }
+  await removeFromOutbox(sql, needless);
+  return [...records.values()];
+}
+
+function whatAddBrings(pulled, ours) {
+  return pulled.dates ? newerFields(pulled, ours) : null;
+}
