@@ -1,0 +1,33 @@
+import { StyleSheet } from 'react-native';
+
+import { CORNER, GAP } from '#constants/sizes';
+import { usePalette } from '#context/PaletteContext';
+
+import AppText from '../layout/AppText';
+import Icon from '../layout/Icon';
+import Row from '../layout/Row';
+
+const ICONS = {
+  accent: 'information-circle',
+  good: 'checkmark-circle',
+  warning: 'warning',
+  bad: 'alert-circle',
+};
+
+/** A sentence that needs attention, on a tint of its tone. */
+export default function Notice({ tone = 'accent', children }) {
+  const palette = usePalette();
+  return (
+    <Row role="alert" style={[styles.notice, { backgroundColor: palette[`${tone}Tint`] }]}>
+      <Icon name={ICONS[tone]} tone={tone} />
+      <AppText variant="label" tone={tone} style={styles.text}>
+        {children}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 12, paddingVertical: GAP.small, borderRadius: CORNER.tile },
+  text: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import { Image, StyleSheet, View } from 'react-native';
+
+import { CORNER } from '#constants/sizes';
+import { usePalette } from '#context/PaletteContext';
+
+import AppText from '../layout/AppText';
+import Icon from '../layout/Icon';
+
+/** The rounded square that leads a row: a photo, an icon, or else the first letter of `name`. */
+export default function Tile({ photoUri, icon, name, tone = 'accent' }) {
+  const palette = usePalette();
+  const style = [styles.tile, { backgroundColor: palette[`${tone}Tint`] }];
+  if (photoUri) return <Image source={{ uri: photoUri }} resizeMethod="resize" style={style} />;
+  return (
+    <View style={style} aria-hidden>
+      {icon ? (
+        <Icon name={icon} tone={tone} />
+      ) : (
+        <AppText variant="figure" tone={tone} maxFontSizeMultiplier={1.2}>
+          {[...name][0].toUpperCase()}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 42,
+    height: 42,
+    borderRadius: CORNER.tile,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

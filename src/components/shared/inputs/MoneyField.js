@@ -1,0 +1,16 @@
+import { useWording } from '#context/WordingContext';
+
+import AppText from '../layout/AppText';
+import NumberField from './NumberField';
+
+/** An input for money, led by the shop's currency. */
+export default function MoneyField(props) {
+  const { t, symbol } = useWording();
+  return (
+    <NumberField
+      before={<AppText tone="muted">{symbol}</AppText>}
+      tooLarge={t('refusals.amountTooLarge')}
+      {...props}
+    />
+  );
+}

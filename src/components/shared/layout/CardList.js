@@ -1,0 +1,59 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CORNER, GAP } from '#constants/sizes';
+import { usePalette } from '#context/PaletteContext';
+
+import Pending from './Pending';
+
+// FlashList would otherwise hold the old first row in view, and hide new rows above it.
+const START_FROM_TOP = { disabled: true };
+const ADD_BUTTON_ROOM = 88;
+
+/** A long list drawn as one rounded card. `reading` comes from useReading or usePagedReading. */
+export default function CardList({ reading, renderRow, header, empty, underAddButton }) {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  if (!reading.data) return <Pending reading={reading} />;
+
+  const surface = { backgroundColor: palette.card };
+  const divider = { borderTopWidth: 1, borderTopColor: palette.border };
+  const renderItem = ({ item, index }) => (
+    <View
+      style={[
+        styles.cell,
+        surface,
+        index === 0 && styles.first,
+        index === reading.data.length - 1 && styles.last,
+      ]}
+    >
+      <View style={index > 0 && divider}>{renderRow(item)}</View>
+    </View>
+  );
+  const paddingBottom = underAddButton ? ADD_BUTTON_ROOM : GAP.medium + insets.bottom;
+
+  return (
+    <FlashList
+      data={reading.data}
+      keyExtractor={(item) => String(item.id)}
+      renderItem={renderItem}
+      onEndReached={reading.readMore}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={START_FROM_TOP}
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={{
+        paddingHorizontal: GAP.medium,
+        paddingTop: GAP.small,
+        paddingBottom,
+      }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { paddingHorizontal: GAP.medium },
+  first: { borderTopStartRadius: CORNER.card, borderTopEndRadius: CORNER.card },
+  last: { borderBottomStartRadius: CORNER.card, borderBottomEndRadius: CORNER.card },
+});

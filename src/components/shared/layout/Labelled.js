@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GAP } from '#constants/sizes';
+
+import AppText from './AppText';
+
+/** A control with its label above it and its fault, or else a hint, below. */
+export default function Labelled({ label, error, hint, style, children }) {
+  return (
+    <View style={[styles.stack, style]}>
+      {label ? (
+        <AppText variant="label" tone="muted">
+          {label}
+        </AppText>
+      ) : null}
+      {children}
+      {error || hint ? (
+        <AppText variant="caption" tone={error ? 'bad' : 'muted'} aria-live="polite">
+          {error || hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: GAP.tiny },
+});

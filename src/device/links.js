@@ -1,0 +1,3 @@
+import { openSettings, openURL } from 'expo-linking';
+
+export default { open: openURL, openSettings };
