@@ -1,0 +1,15 @@
+import 'react-native-get-random-values';
+
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import phone from '#device/index';
+
+import App from './App';
+
+phone.crashes.start();
+preventAutoHideAsync();
+
+registerRootComponent(function Tarazu() {
+  return <App device={phone} />;
+});

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ActionButton,
+  BlankSlate,
+  GlassButton,
+  Masthead,
+  Page,
+  PageBody,
+  PageFooter,
+} from '#components/shared/index';
+import { usePalette } from '#context/PaletteContext';
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import useCameraPermission from '#hooks/useCameraPermission';
+
+/**
+ * The camera across the whole screen, with a torch and its children laid over it. Without
+ * permission it explains, and offers the settings and `wayOut`. Other props go to the camera.
+ */
+export default function CameraFrame({ title, wayOut, isOn = true, onClose, children, ...camera }) {
+  const { t } = useWording();
+  const palette = usePalette();
+  const { device } = useParts();
+  const isAllowed = useCameraPermission();
+  const [isLit, setIsLit] = useState(false);
+
+  if (isAllowed === false) {
+    return (
+      <Page>
+        <Masthead title={title} onBack={onClose} />
+        <PageBody>
+          <BlankSlate
+            icon="camera-outline"
+            title={t('camera.deniedTitle')}
+            message={t('camera.deniedMessage')}
+            action={{ label: t('camera.openSettings'), onPress: device.links.openSettings }}
+          />
+        </PageBody>
+        <PageFooter>
+          <ActionButton tone="text" label={wayOut} onPress={onClose} />
+        </PageFooter>
+      </Page>
+    );
+  }
+
+  const torch = (
+    <GlassButton
+      icon={isLit ? 'flashlight' : 'flashlight-outline'}
+      label={t(isLit ? 'camera.torchOff' : 'camera.torchOn')}
+      onPress={() => setIsLit(!isLit)}
+    />
+  );
+  return (
+    <View style={[styles.frame, { backgroundColor: palette.ink }]}>
+      {isAllowed && isOn && (
+        <device.camera.Viewfinder style={StyleSheet.absoluteFill} enableTorch={isLit} {...camera} />
+      )}
+      <Masthead title={title} onBack={onClose} actions={torch} />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, justifyContent: 'space-between' },
+});

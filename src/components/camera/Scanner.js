@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PageFooter } from '#components/shared/index';
+import { CORNER, GAP } from '#constants/sizes';
+import { usePalette } from '#context/PaletteContext';
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import { createSightingFilter } from '#rules/scanning';
+
+import CameraFrame from './CameraFrame';
+
+// No QR: on a packet it is an advert, printed right beside the barcode.
+const SETTINGS = {
+  barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix'],
+};
+
+/** Reads barcodes for as long as it is open, with a tick for each. Children sit at its foot. */
+export default function Scanner({ isPaused, onScan, children, ...frame }) {
+  const { t } = useWording();
+  const palette = usePalette();
+  const { device } = useParts();
+  const [isNewScan] = useState(createSightingFilter);
+
+  function onSighting({ data, raw }) {
+    // Android tidies `data` for display, which drops the separators in a GS1 code.
+    const code = raw ?? data;
+    if (!isNewScan(code, Date.now()) || isPaused) return;
+    device.camera.tick();
+    onScan(code);
+  }
+
+  return (
+    <CameraFrame
+      title={t('camera.scan')}
+      barcodeScannerSettings={SETTINGS}
+      onBarcodeScanned={onSighting}
+      {...frame}
+    >
+      <View style={[styles.target, { borderColor: palette.paper }]} />
+      <PageFooter>{children}</PageFooter>
+    </CameraFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    height: 170,
+    flexShrink: 1,
+    margin: GAP.huge,
+    borderWidth: 3,
+    borderRadius: CORNER.sheet,
+  },
+});

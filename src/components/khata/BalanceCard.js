@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton, AppText, FrostedCard, KeyAmount, Row } from '#components/shared/index';
+import { GAP } from '#constants/sizes';
+import { useWording } from '#context/WordingContext';
+import useToday from '#hooks/useToday';
+import { balanceFigure } from '#rules/khataWords';
+
+import StatusBadge from './StatusBadge';
+
+/** A customer's balance, with the two entries that are written most. */
+export default function BalanceCard({ customer, onWrite }) {
+  const wording = useWording();
+  const { t } = wording;
+  const today = useToday();
+  const { balance } = customer;
+
+  return (
+    <FrostedCard>
+      <Row spread>
+        <AppText variant="caption" tone="muted">
+          {t('khata.balance')}
+        </AppText>
+        <StatusBadge customer={customer} today={today} />
+      </Row>
+      <View accessible aria-label={`${t('khata.balance')}: ${balanceFigure(wording, balance)}`}>
+        <KeyAmount centered amount={Math.abs(balance)} tone={balance < 0 ? 'good' : 'text'} />
+      </View>
+      <Row>
+        <ActionButton
+          grow
+          style={styles.button}
+          label={t('newEntry.payment')}
+          onPress={() => onWrite('payment')}
+        />
+        <ActionButton
+          grow
+          style={styles.button}
+          tone="text"
+          label={t('newEntry.udhaar')}
+          onPress={() => onWrite('udhaar')}
+        />
+      </Row>
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: GAP.small },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText, ListRow } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import { entryTitle } from '#rules/khataWords';
+
+const ICONS = {
+  bill: 'receipt-outline',
+  udhaar: 'create-outline',
+  payment: 'cash-outline',
+  opening: 'book-outline',
+  payback: 'cash-outline',
+  reversal: 'arrow-undo-outline',
+  return: 'return-down-back-outline',
+  void: 'close-circle-outline',
+};
+
+/** An entry in a customer's history. One that was reversed or voided is struck through. */
+export default function EntryRow({ entry, onPress }) {
+  const wording = useWording();
+  const { t, day, amount, signedMoney } = wording;
+  const details = [day(entry.day), entry.method && t(`methods.${entry.method}`), entry.note];
+
+  return (
+    <ListRow
+      tile={{ icon: ICONS[entry.reason] }}
+      title={entryTitle(wording, entry)}
+      subtitle={details.filter(Boolean).join(' · ')}
+      hint={signedMoney(entry.change)}
+      onPress={onPress}
+    >
+      <AppText
+        variant="figure"
+        tone={entry.change > 0 ? 'warning' : 'good'}
+        style={entry.isCancelled ? styles.struck : null}
+      >
+        {signedMoney(entry.change)}
+      </AppText>
+      <AppText variant="small" tone="muted">
+        {t(entry.balance < 0 ? 'khata.advanceOf' : 'khata.balanceOf', {
+          amount: amount(Math.abs(entry.balance)),
+        })}
+      </AppText>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+
+import MethodChips from '#components/pos/MethodChips';
+import {
+  ActionButton,
+  DayField,
+  LinkButton,
+  MoneyField,
+  QuestionSheet,
+  Sheet,
+  TextField,
+} from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useEntryForm from '#hooks/khata/useEntryForm';
+import { describeBalance } from '#rules/khataWords';
+import { plainAmount } from '#rules/numbers';
+
+import LimitWarning from './LimitWarning';
+
+/** The form for a new entry. `reason` is 'payment', 'udhaar' or 'payback'. */
+export default function EntrySheet({ customer, reason, onClose }) {
+  const wording = useWording();
+  const { t } = wording;
+  const input = useRef(null);
+  const { form, question, balanceWithUdhaar } = useEntryForm(customer, reason, onClose);
+  const canSettle = reason === 'payback' || (reason === 'payment' && customer.balance > 0);
+  const settle = () => form.set('amount', plainAmount(Math.abs(customer.balance)));
+
+  return (
+    <Sheet
+      title={t(`newEntry.${reason}`)}
+      focusRef={input}
+      failure={form.failure}
+      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
+      onClose={onClose}
+    >
+      <MoneyField
+        ref={input}
+        label={t('khata.amount')}
+        hint={describeBalance(wording, customer.balance)}
+        after={canSettle && <LinkButton label={t('khata.fullAmount')} onPress={settle} />}
+        onSubmitEditing={form.save}
+        {...form.input('amount')}
+      />
+      {reason === 'udhaar' && <LimitWarning customer={customer} balance={balanceWithUdhaar} />}
+      {reason === 'payment' && <MethodChips {...form.control('method')} />}
+      <TextField label={t('common.note')} {...form.input('note')} />
+      <DayField label={t('common.date')} {...form.control('day')} />
+      <QuestionSheet question={question} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { TextField } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+
+/** A customer's phone number. Its groups of digits run left to right in Urdu too. */
+export default function PhoneField(props) {
+  const { t } = useWording();
+  return <TextField label={t('khata.phone')} inputMode="tel" style={styles.number} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  number: { writingDirection: 'ltr' },
+});

@@ -1,0 +1,46 @@
+import { useRef, useState } from 'react';
+
+import { ActionButton, Sheet, TextField } from '#components/shared/index';
+import { useParts } from '#context/PartsContext';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import useForm from '#hooks/useForm';
+import { nameField, phoneField } from '#rules/fields';
+import { phoneDigits } from '#rules/phone';
+import { addCustomer } from '#services/customers';
+import newId from '#services/newId';
+
+import PhoneField from './PhoneField';
+
+/** Adds a customer by name and phone, starting from whichever of them was searched for. */
+export default function QuickCustomerSheet({ query, onAdded, onClose }) {
+  const { t } = useWording();
+  const { db } = useParts();
+  const { currency } = useShop().shop;
+  const [id] = useState(newId);
+  const input = useRef(null);
+
+  const form = useForm({
+    initialValues: phoneDigits(query) ? { name: '', phone: query } : { name: query, phone: '' },
+    fields: () => ({ name: nameField, phone: phoneField(currency) }),
+    onSave: async (values) => onAdded(await addCustomer(db, { id, ...values })),
+  });
+
+  return (
+    <Sheet
+      title={t('khata.newCustomer')}
+      focusRef={input}
+      failure={form.failure}
+      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
+      onClose={onClose}
+    >
+      <TextField
+        ref={input}
+        label={t('common.name')}
+        autoCapitalize="words"
+        {...form.input('name')}
+      />
+      <PhoneField {...form.input('phone')} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, FrostedCard, KeyAmount, Row } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useKeyboardIsUp from '#hooks/useKeyboardIsUp';
+
+/** What all customers owe, and how much of it is late. It makes way for a search. */
+export default function ReceivableCard({ summary }) {
+  const { t, money } = useWording();
+  if (useKeyboardIsUp() || !summary) return null;
+
+  return (
+    <FrostedCard>
+      <Row spread style={styles.figures}>
+        <View accessible aria-label={`${t('khata.receivable')}: ${money(summary.receivable)}`}>
+          <AppText variant="caption" tone="muted">
+            {t('khata.receivable')}
+          </AppText>
+          <KeyAmount amount={summary.receivable} />
+        </View>
+        {summary.late > 0 && (
+          <View style={styles.late}>
+            <AppText variant="caption" tone="muted">
+              {t('khata.ofWhichLate')}
+            </AppText>
+            <AppText variant="figure" tone="bad">
+              {money(summary.lateAmount)}
+            </AppText>
+          </View>
+        )}
+      </Row>
+    </FrostedCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexWrap: 'wrap' },
+  late: { flexGrow: 1, alignItems: 'flex-end' },
+});

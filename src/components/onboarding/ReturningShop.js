@@ -1,0 +1,29 @@
+import SignInSheets from '#components/account/SignInSheets';
+import BackupSheets from '#components/settings/BackupSheets';
+import { LinkButton, Notice } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useSignIn from '#hooks/account/useSignIn';
+import useSyncStatus from '#hooks/account/useSyncStatus';
+import useBackup from '#hooks/settings/useBackup';
+
+/** The two ways to bring an existing shop onto a new phone. */
+export default function ReturningShop() {
+  const { t, explain } = useWording();
+  const backup = useBackup();
+  const signIn = useSignIn();
+  const { status, error } = useSyncStatus();
+  const isSignedInToNothing = status === 'idle';
+
+  return (
+    <>
+      {error && <Notice tone="warning">{explain(error)}</Notice>}
+      {isSignedInToNothing && <Notice>{t('onboarding.emptyAccount')}</Notice>}
+      <LinkButton tone="onPrimary" label={t('backup.restore')} onPress={backup.restore} />
+      {signIn.isOffered && (
+        <LinkButton tone="onPrimary" label={t('account.signIn')} onPress={signIn.start} />
+      )}
+      <BackupSheets backup={backup} />
+      <SignInSheets signIn={signIn} />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, IconButton, Tappable } from '#components/shared/index';
+import { ONE_UNIT } from '#constants/limits';
+import { TOUCH_TARGET } from '#constants/sizes';
+import { useWording } from '#context/WordingContext';
+import { priceLine } from '#rules/bill';
+
+/** One line of the cart. Its name and its quantity both open it for editing. */
+function CartLine({ line, onStep, onEdit }) {
+  const { t, money, count } = useWording();
+  const name = line.nameSnapshot;
+  const isLastUnit = line.qty <= ONE_UNIT;
+  const detail = line.lineDiscount
+    ? t('pos.amountOff', { amount: money(line.lineDiscount) })
+    : t('pos.pricePer', { price: money(line.unitPrice), unit: t(`unit.${line.unit}`) });
+
+  return (
+    <View testID="cart-line" style={styles.line}>
+      <Tappable
+        label={t('pos.editLine', { name })}
+        onPress={() => onEdit(line)}
+        style={styles.name}
+      >
+        <AppText variant="strong" numberOfLines={1}>
+          {name}
+        </AppText>
+        <AppText variant="small" tone="muted" numberOfLines={1}>
+          {detail}
+        </AppText>
+      </Tappable>
+      <IconButton
+        tinted
+        tone="accent"
+        icon={isLastUnit ? 'trash-outline' : 'remove'}
+        label={t(isLastUnit ? 'pos.removeLine' : 'pos.oneLess', { name })}
+        onPress={() => onStep(line.key, -1)}
+      />
+      <Tappable
+        label={t('pos.quantityOf', { name })}
+        accessibilityValue={{ text: count(line.qty) }}
+        hitSlop={6}
+        onPress={() => onEdit(line)}
+        style={styles.quantity}
+      >
+        <AppText variant="strong" centered>
+          {count(line.qty)}
+        </AppText>
+      </Tappable>
+      <IconButton
+        tinted
+        tone="accent"
+        icon="add"
+        label={t('pos.oneMore', { name })}
+        onPress={() => onStep(line.key, 1)}
+      />
+      <View style={styles.total}>
+        <AppText variant="strong">{money(priceLine(line).lineTotal)}</AppText>
+      </View>
+    </View>
+  );
+}
+
+export default memo(CartLine);
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  quantity: { minWidth: 36, minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  total: { minWidth: 68, alignItems: 'flex-end' },
+});

@@ -1,0 +1,35 @@
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TOUCH_TARGET } from '#constants/sizes';
+
+import CartLine from './CartLine';
+
+const TALL_PHONE = 800;
+
+/** The cart's lines, scrolled to the latest. Only the last few show until it is expanded. */
+export default function CartLines({ lines, isExpanded, onStep, onEdit }) {
+  const scroller = useRef(null);
+  const linesInView = useWindowDimensions().height > TALL_PHONE ? 3 : 2;
+  const latestKey = lines[lines.length - 1].key;
+
+  const showLatest = () => void scroller.current?.scrollToEnd({ animated: false });
+  useEffect(showLatest, [latestKey]);
+
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="always"
+      onContentSizeChange={showLatest}
+      style={[styles.lines, !isExpanded && { maxHeight: linesInView * TOUCH_TARGET }]}
+    >
+      {lines.map((line) => (
+        <CartLine key={line.key} line={line} onStep={onStep} onEdit={onEdit} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flexGrow: 0 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, ListRow, Row, RowGroup, SwitchRow } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import { describeBalance } from '#rules/khataWords';
+
+/** Whose khata the bill goes to, and whether his extra money pays old dues. */
+export default function CheckoutCustomer({ checkout }) {
+  const wording = useWording();
+  const { t } = wording;
+  const { form, customer, cash, total } = checkout;
+  const isPaid = form.typed.paymentType === 'paid';
+  const pick = () => checkout.setIsPickingCustomer(true);
+
+  return (
+    <RowGroup
+      label={t(isPaid ? 'checkout.optionalCustomer' : 'checkout.customer')}
+      error={form.errorOf('customerId')}
+    >
+      {customer ? (
+        <Row>
+          <View style={styles.customer}>
+            <ListRow
+              tile={{ name: customer.name }}
+              title={customer.name}
+              subtitle={describeBalance(wording, customer.balance)}
+              onPress={pick}
+            />
+          </View>
+          {isPaid && (
+            <IconButton
+              icon="close"
+              label={t('checkout.noCustomer')}
+              onPress={() => checkout.chooseCustomer(null)}
+            />
+          )}
+        </Row>
+      ) : (
+        <ListRow
+          tile={{ icon: 'person-outline' }}
+          title={t('checkout.pickCustomer')}
+          onPress={pick}
+        />
+      )}
+      {customer && isPaid && cash > total && (
+        <SwitchRow title={t('checkout.extraToKhata')} {...form.control('extraToKhata')} />
+      )}
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  customer: { flex: 1 },
+});

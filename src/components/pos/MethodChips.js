@@ -1,0 +1,17 @@
+import { ChipRow, Labelled } from '#components/shared/index';
+import { PAYMENT_METHODS } from '#constants/trade';
+import { useWording } from '#context/WordingContext';
+
+/** Cash, wallet or bank. The choice is only recorded. */
+export default function MethodChips({ value, onChange }) {
+  const { t } = useWording();
+  const options = PAYMENT_METHODS.map((method) => ({
+    value: method,
+    label: t(`methods.${method}`),
+  }));
+  return (
+    <Labelled label={t('checkout.paidBy')}>
+      <ChipRow wrap options={options} value={value} onChange={onChange} />
+    </Labelled>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import CameraModal from '#components/camera/CameraModal';
+import Scanner from '#components/camera/Scanner';
+import { IconButton, TextField } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import { productCode } from '#rules/barcode';
+
+/** A barcode, typed, fired from a gun or read by the camera. */
+export default function BarcodeField(props) {
+  const { t } = useWording();
+  const [isScanning, setIsScanning] = useState(false);
+  const close = () => setIsScanning(false);
+
+  function fill(code) {
+    props.onChangeText(productCode(code));
+    close();
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('products.barcode')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        selectTextOnFocus
+        after={
+          <IconButton
+            tinted
+            tone="accent"
+            icon="barcode-outline"
+            label={t('camera.scan')}
+            onPress={() => setIsScanning(true)}
+          />
+        }
+        {...props}
+      />
+      {isScanning && (
+        <CameraModal onClose={close}>
+          <Scanner wayOut={t('camera.typeInstead')} onScan={fill} onClose={close} />
+        </CameraModal>
+      )}
+    </>
+  );
+}

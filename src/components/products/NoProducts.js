@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { BlankSlate } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import { looksLikeBarcode } from '#rules/barcode';
+
+/** An empty catalog, or a search that found nothing. Either way it offers to add the product. */
+export default function NoProducts({ query, isForCart }) {
+  const { t } = useWording();
+  const navigation = useNavigation();
+  const typed = looksLikeBarcode(query) ? { barcode: query } : { name: query };
+  const add = () => navigation.navigate('ProductForm', { ...typed, isForCart });
+
+  if (query.trim() === '') {
+    return (
+      <BlankSlate
+        icon="cube-outline"
+        title={t('products.noneTitle')}
+        message={t('products.noneMessage')}
+        action={{ label: t('products.addFirst'), onPress: add }}
+      />
+    );
+  }
+  return (
+    <BlankSlate
+      icon="search-outline"
+      title={t('common.noMatch')}
+      message={t('products.noMatchMessage')}
+      action={{ label: t('products.create'), onPress: add }}
+    />
+  );
+}

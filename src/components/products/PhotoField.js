@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+
+import CameraModal from '#components/camera/CameraModal';
+import Photographer from '#components/camera/Photographer';
+import { ActionButton, Labelled, LinkButton, Row } from '#components/shared/index';
+import { CORNER, GAP } from '#constants/sizes';
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import useTask from '#hooks/useTask';
+
+/** A product's photo, from the camera or the gallery. `value` is its uri, or null. */
+export default function PhotoField({ value, onChange }) {
+  const { t } = useWording();
+  const { pictures } = useParts().device;
+  const { run } = useTask();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const closeCamera = () => setIsCameraOpen(false);
+
+  function choose(getPhoto) {
+    run('photo', async () => {
+      const uri = await getPhoto().finally(closeCamera);
+      if (uri) onChange(uri);
+    });
+  }
+
+  return (
+    <Labelled label={t('products.photo')}>
+      {value && (
+        <Row style={styles.preview}>
+          <Image
+            accessible
+            aria-label={t('camera.photoTitle')}
+            source={{ uri: value }}
+            resizeMethod="resize"
+            style={styles.photo}
+          />
+          <LinkButton tone="bad" label={t('products.removePhoto')} onPress={() => onChange(null)} />
+        </Row>
+      )}
+      <Row>
+        <ActionButton
+          grow
+          tone="text"
+          icon="camera-outline"
+          label={t('products.camera')}
+          onPress={() => setIsCameraOpen(true)}
+        />
+        <ActionButton
+          grow
+          tone="text"
+          icon="images-outline"
+          label={t('products.gallery')}
+          onPress={() => choose(pictures.pickFromGallery)}
+        />
+      </Row>
+      {isCameraOpen && (
+        <CameraModal onClose={closeCamera}>
+          <Photographer onShutter={choose} onClose={closeCamera} />
+        </CameraModal>
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: GAP.medium, paddingBottom: GAP.tiny },
+  photo: { width: 112, height: 112, borderRadius: CORNER.card },
+});

@@ -1,0 +1,23 @@
+import { Badge } from '#components/shared/index';
+import { LOOSE_UNITS } from '#constants/trade';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import { stockLevel } from '#rules/stock';
+
+/** How much is left, Low or Out. A product whose stock is not counted has no badge. */
+export default function StockBadge({ product }) {
+  const { t, count, quantity } = useWording();
+  const level = stockLevel(product, useShop().shop.lowStockDefault);
+  const qty = count(product.stock);
+
+  if (level === 'uncounted') return null;
+  if (level === 'out') return <Badge tone="bad">{t('products.out')}</Badge>;
+  if (level === 'low') return <Badge tone="warning">{t('products.low', { qty })}</Badge>;
+  return (
+    <Badge tone="good">
+      {LOOSE_UNITS.includes(product.unit)
+        ? quantity(product.stock, product.unit)
+        : t('products.left', { qty })}
+    </Badge>
+  );
+}

@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Card, FigureRow } from '#components/shared/index';
+import { GAP } from '#constants/sizes';
+import { PAYMENT_METHODS } from '#constants/trade';
+import { useWording } from '#context/WordingContext';
+
+/** Where a report's money went: into the till, onto the khata, and back off it. */
+export default function TakingsCards({ report }) {
+  const { t, money } = useWording();
+  const { collected, payments, creditWithoutBill } = report;
+  const isAllCash = PAYMENT_METHODS.every(
+    (method) => method === 'cash' || (collected[method] === 0 && payments[method] === 0),
+  );
+
+  const stat = (label, amount, tone) => (
+    <Card accessible aria-label={`${label}: ${money(amount)}`} style={styles.stat}>
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+      <AppText variant="figure" tone={tone}>
+        {money(amount)}
+      </AppText>
+    </Card>
+  );
+  const methodRows = (text, amounts) =>
+    PAYMENT_METHODS.filter((method) => amounts[method] !== 0).map((method) => (
+      <FigureRow
+        key={method}
+        label={t(text, { method: t(`methods.${method}`) })}
+        figure={money(amounts[method])}
+      />
+    ));
+
+  return (
+    <>
+      <View style={styles.stats}>
+        {stat(t('reports.cashCollected'), collected.cash)}
+        {stat(t('reports.paymentsReceived'), report.paymentsReceived, 'good')}
+        {stat(t('reports.creditGiven'), report.creditOnBills, 'warning')}
+        {creditWithoutBill > 0 &&
+          stat(t('reports.creditWithoutBill'), creditWithoutBill, 'warning')}
+      </View>
+      {!isAllCash && (
+        <Card>
+          {methodRows('reports.billsBy', collected)}
+          {methodRows('reports.paymentsBy', payments)}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stats: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.small },
+  stat: { flexGrow: 1, flexBasis: '45%', gap: 0, paddingVertical: 12 },
+});

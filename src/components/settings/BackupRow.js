@@ -1,0 +1,30 @@
+import { ListRow } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useBackup from '#hooks/settings/useBackup';
+import useReading from '#hooks/useReading';
+import getBackupAge from '#services/backup/backupAge';
+
+import BackupSheets from './BackupSheets';
+
+function describeBackupAge(t, days) {
+  if (days === null) return t('backup.never');
+  return days === 0 ? t('backup.today') : t('backup.daysAgo', { count: days });
+}
+
+/** Exports a backup, and says how old the last one is. */
+export default function BackupRow() {
+  const { t } = useWording();
+  const backup = useBackup();
+  const age = useReading(getBackupAge).data;
+  return (
+    <>
+      <ListRow
+        tile={{ icon: 'save-outline', tone: age?.isOverdue ? 'warning' : 'accent' }}
+        title={t('backup.export')}
+        subtitle={age && describeBackupAge(t, age.days)}
+        onPress={backup.save}
+      />
+      <BackupSheets backup={backup} />
+    </>
+  );
+}

@@ -1,0 +1,21 @@
+import { Card, FigureRow, Labelled } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import { groupThousands } from '#rules/numbers';
+
+/** How many products, customers and bills a shop holds. */
+export default function ShopCounts({ label, counts, style }) {
+  const { t } = useWording();
+  return (
+    <Labelled label={label} style={style}>
+      <Card>
+        {['products', 'customers', 'bills'].map((kind) => (
+          <FigureRow
+            key={kind}
+            label={t(`counts.${kind}`)}
+            figure={groupThousands(String(counts[kind]))}
+          />
+        ))}
+      </Card>
+    </Labelled>
+  );
+}

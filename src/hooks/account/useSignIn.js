@@ -1,0 +1,44 @@
+import { useState } from 'react';
+
+import { useParts } from '#context/PartsContext';
+import useTask from '#hooks/useTask';
+import Refusal from '#rules/Refusal';
+
+/** Signs in with Google. `undecided` is a sign-in that waits for merge or keep-cloud. */
+export default function useSignIn() {
+  const { device, sync, cart } = useParts();
+  const { run, running } = useTask();
+  const [undecided, setUndecided] = useState(null);
+
+  // A failure shows in the sync banner and in the settings, and the phone stays as it was.
+  const step = (work) =>
+    run('signIn', () => work().catch((error) => sync.state.setState({ error })));
+
+  async function finish(signIn, option) {
+    setUndecided(null);
+    await sync.finishSignIn(signIn, option);
+    if (option === 'keepCloud') await cart.getState().clear();
+    sync.run();
+  }
+
+  async function start() {
+    const idToken = await device.signIn.getIdToken().catch((error) => {
+      device.crashes.report(error);
+      throw new Refusal('sync.signInRefused');
+    });
+    if (!idToken) return;
+
+    const signIn = await sync.beginSignIn(idToken);
+    if (signIn.option) await finish(signIn, signIn.option);
+    else setUndecided(signIn);
+  }
+
+  return {
+    isOffered: Boolean(device.signIn),
+    isBusy: running !== null,
+    undecided,
+    start: () => step(start),
+    decide: (option) => step(() => finish(undecided, option)),
+    cancel: () => setUndecided(null),
+  };
+}

@@ -1,0 +1,66 @@
+import useForm from '#hooks/useForm';
+import { lineGross, priceLine } from '#rules/bill';
+import { amountField, quantityField } from '#rules/fields';
+import { discountOn, lineForAmount } from '#rules/haggling';
+import { plainAmount, plainQuantity } from '#rules/numbers';
+import { attempt } from '#rules/Refusal';
+
+function editedLine(line, { qty, unitPrice, amount, ...discount }) {
+  if (amount) return lineForAmount({ ...line, unitPrice }, amount);
+  const lineDiscount = discountOn(lineGross({ unitPrice, qty }), discount);
+  return { ...line, qty, unitPrice, lineDiscount, isByAmount: false };
+}
+
+/** Edits a cart line: its quantity or the money's worth, its price on this bill, its discount. */
+export default function useLineForm(line, onSave) {
+  const form = useForm({
+    initialValues: {
+      qty: plainQuantity(line.qty),
+      amount: line.isByAmount ? plainAmount(priceLine(line).lineTotal) : '',
+      unitPrice: plainAmount(line.unitPrice),
+      discount: line.lineDiscount && !line.isByAmount ? plainAmount(line.lineDiscount) : '',
+      isPercent: false,
+    },
+    fields: ({ amount }) => ({
+      qty: quantityField(line.unit, { positive: true, optional: Boolean(amount?.trim()) }),
+      amount: amountField({ positive: true, optional: true }),
+      unitPrice: amountField(),
+      discount: amountField({ optional: true }),
+    }),
+    onSave(values) {
+      const edited = editedLine(line, values);
+      priceLine(edited);
+      onSave(edited);
+    },
+  });
+
+  // The quantity and the money's worth are two ways to say one thing: typing either resets the other.
+  function setQuantity(text) {
+    form.set('qty', text);
+    form.set('amount', '');
+  }
+
+  function setAmount(text) {
+    form.set('amount', text);
+    form.set('discount', '');
+  }
+
+  const amount = form.valueOf('amount');
+  const unitPrice = form.valueOf('unitPrice');
+  const byAmount =
+    amount && unitPrice && attempt(() => lineForAmount({ ...line, unitPrice }, amount));
+  const shownQuantity = byAmount?.value ? plainQuantity(byAmount.value.qty) : form.typed.qty;
+
+  function saveWeight(qty) {
+    onSave(
+      editedLine(line, {
+        qty,
+        unitPrice: unitPrice ?? line.unitPrice,
+        discount: form.valueOf('discount'),
+        isPercent: form.typed.isPercent,
+      }),
+    );
+  }
+
+  return { form, shownQuantity, setQuantity, setAmount, saveWeight };
+}

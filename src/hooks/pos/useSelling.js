@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { Mutex } from 'async-mutex';
+import { useMemo, useState } from 'react';
+
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import useQuestion from '#hooks/useQuestion';
+import useToast from '#hooks/useToast';
+import { productCode } from '#rules/barcode';
+import {
+  addProductLine,
+  findLine,
+  oversells,
+  replaceLine,
+  sellAnyway,
+  stepLine,
+} from '#rules/cart';
+import { findByBarcode, getProduct } from '#services/productLookup';
+
+/**
+ * Puts things in the cart, with the questions that can come up on the way: "sell anyway", an
+ * unknown barcode, and a barcode that two products share. Hand the result to SellingSheets.
+ */
+export default function useSelling() {
+  const { db, cart: store } = useParts();
+  const { t, quantity } = useWording();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { ask, question } = useQuestion();
+  const [twins, setTwins] = useState(null);
+
+  const actions = useMemo(() => {
+    const queue = new Mutex();
+    // A gun can fire again before the last scan is dealt with.
+    const inTurn = (work) => queue.runExclusive(work).catch(toast.failed);
+    const currentCart = () => store.getState().cart;
+
+    async function putIfAgreed(cart, product) {
+      const { put } = store.getState();
+      if (!product || !oversells(cart, product)) return put(cart);
+
+      const isAgreed = await ask({
+        title: t('pos.shortTitle', { name: product.name }),
+        message: t('pos.shortMessage', { stock: quantity(product.stock, product.unit) }),
+        yes: t('pos.sellAnyway'),
+      });
+      if (isAgreed) await put(sellAnyway(cart, product));
+    }
+
+    const add = (product) => putIfAgreed(addProductLine(currentCart(), product), product);
+
+    async function change(line) {
+      const product = line.productId && (await getProduct(db, line.productId));
+      await putIfAgreed(replaceLine(currentCart(), line), product);
+    }
+
+    async function step(key, steps) {
+      const line = findLine(currentCart(), key);
+      if (line) await change(stepLine(line, steps));
+    }
+
+    async function scan(code) {
+      const products = await findByBarcode(db, code);
+      if (products.length === 1) await add(products[0]);
+      else if (products.length > 1) setTwins(products);
+      else navigation.navigate('ProductForm', { barcode: productCode(code), isForCart: true });
+    }
+
+    return {
+      add: (product) => inTurn(() => add(product)),
+      change: (line) => inTurn(() => change(line)),
+      step: (key, steps) => inTurn(() => step(key, steps)),
+      scan: (code) => inTurn(() => scan(code)),
+    };
+  }, [db, store, navigation, toast, ask, t, quantity]);
+
+  const isAsking = Boolean(question || twins);
+  return { ...actions, isAsking, question, twins, closeTwins: () => setTwins(null) };
+}

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import useForm from '#hooks/useForm';
+import useLeaveGuard from '#hooks/useLeaveGuard';
+import useQuestion from '#hooks/useQuestion';
+import useTask from '#hooks/useTask';
+import { parseBarcode } from '#rules/barcode';
+import { addProductLine } from '#rules/cart';
+import { amountField, changedValues, nameField, parsedField, quantityField } from '#rules/fields';
+import { plainAmount, plainQuantity } from '#rules/numbers';
+import newId from '#services/newId';
+import { setProductPhoto, sweepPhotos } from '#services/photos';
+import { addProduct, deleteProduct, editProduct } from '#services/products';
+
+function typedValues(product) {
+  const { name = '', barcode, unit = 'pcs', countsStock = true } = product;
+  const typed = (value, asText) => (typeof value === 'number' ? asText(value) : '');
+  return {
+    name,
+    unit,
+    countsStock,
+    barcode: barcode ?? '',
+    salePrice: typed(product.salePrice, plainAmount),
+    costPrice: typed(product.costPrice, plainAmount),
+    lowStockThreshold: typed(product.lowStockThreshold, plainQuantity),
+    stock: '',
+  };
+}
+
+function fields({ unit }) {
+  return {
+    name: nameField,
+    salePrice: amountField(),
+    costPrice: amountField({ optional: true }),
+    stock: quantityField(unit, { optional: true }),
+    lowStockThreshold: quantityField(unit, { optional: true }),
+    barcode: parsedField(parseBarcode, { optional: true }),
+  };
+}
+
+/** Edits `product`, or creates one that starts from a `name` or `barcode` and may go in the cart. */
+export default function useProductForm({ product, isForCart, ...start }) {
+  const { db, device, cart: store } = useParts();
+  const { t } = useWording();
+  const { ask, question } = useQuestion();
+  const { run } = useTask();
+  const [id] = useState(() => product?.id ?? newId());
+  const savedPhotoUri = product?.photoFileName
+    ? device.photoFiles.uriOf(product.photoFileName)
+    : null;
+
+  async function save({ stock, photoUri, ...typed }) {
+    const values = { ...typed, costPrice: typed.costPrice || null };
+    const hasNewPhoto = photoUri !== savedPhotoUri;
+    const jpeg = hasNewPhoto && photoUri ? await device.pictures.toSmallJpeg(photoUri) : null;
+
+    const saved = product
+      ? await editProduct(db, id, changedValues(product, values))
+      : await addProduct(db, { id, ...values, stock: stock ?? 0 });
+    if (hasNewPhoto) await setProductPhoto(db, device.photoFiles, id, jpeg);
+
+    const { cart, put } = store.getState();
+    if (isForCart) await put(addProductLine(cart, saved));
+    leaveUnasked();
+  }
+
+  const form = useForm({
+    initialValues: { ...typedValues(product ?? start), photoUri: savedPhotoUri },
+    fields,
+    onSave: save,
+  });
+  const leaveUnasked = useLeaveGuard(form, ask);
+
+  function setCountsStock(countsStock) {
+    form.set('countsStock', countsStock);
+    form.set('stock', '');
+    form.set('lowStockThreshold', '');
+  }
+
+  function showSavedCost(costPrice) {
+    form.showSaved('costPrice', plainAmount(costPrice));
+  }
+
+  async function remove() {
+    const isAgreed = await ask({
+      title: t('common.deleteTitle', { name: product.name }),
+      message: t('products.deleteMessage'),
+      yes: t('common.delete'),
+      tone: 'bad',
+    });
+    if (!isAgreed) return;
+    await deleteProduct(db, id);
+    await sweepPhotos(db, device.photoFiles);
+    leaveUnasked();
+  }
+
+  return { form, question, setCountsStock, showSavedCost, remove: () => run('remove', remove) };
+}

@@ -1,0 +1,74 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { usePalette } from '#context/PaletteContext';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import useSyncSchedule from '#hooks/account/useSyncSchedule';
+import useLateSummary from '#hooks/khata/useLateSummary';
+import ShopTabs from '#navigation/ShopTabs';
+import CustomerFormScreen from '#screens/khata/CustomerFormScreen';
+import CustomerScreen from '#screens/khata/CustomerScreen';
+import StatementScreen from '#screens/khata/StatementScreen';
+import ShopSetupScreen from '#screens/onboarding/ShopSetupScreen';
+import WelcomeScreen from '#screens/onboarding/WelcomeScreen';
+import CheckoutScreen from '#screens/pos/CheckoutScreen';
+import HeldBillsScreen from '#screens/pos/HeldBillsScreen';
+import SavedBillScreen from '#screens/pos/SavedBillScreen';
+import ScanScreen from '#screens/pos/ScanScreen';
+import ImportScreen from '#screens/products/ImportScreen';
+import ProductFormScreen from '#screens/products/ProductFormScreen';
+import PastBillScreen from '#screens/reports/PastBillScreen';
+import PastBillsScreen from '#screens/reports/PastBillsScreen';
+import ReturnScreen from '#screens/reports/ReturnScreen';
+import EraseCloudScreen from '#screens/settings/EraseCloudScreen';
+import ErasePhoneScreen from '#screens/settings/ErasePhoneScreen';
+import ShopDetailsScreen from '#screens/settings/ShopDetailsScreen';
+
+const Stack = createNativeStackNavigator();
+
+/** First launch until there is a shop; then a stack of screens over the five tabs. */
+export default function ShopNavigator() {
+  const { shop } = useShop();
+  const { direction } = useWording();
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  useSyncSchedule();
+  useLateSummary();
+
+  return (
+    <NavigationContainer direction={direction} theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {shop ? (
+          <>
+            <Stack.Screen name="Tabs" component={ShopTabs} />
+            <Stack.Screen name="Scan" component={ScanScreen} />
+            <Stack.Screen name="HeldBills" component={HeldBillsScreen} />
+            <Stack.Screen name="Checkout" component={CheckoutScreen} />
+            <Stack.Screen name="SavedBill" component={SavedBillScreen} />
+            <Stack.Screen name="ProductForm" component={ProductFormScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Customer" component={CustomerScreen} />
+            <Stack.Screen name="CustomerForm" component={CustomerFormScreen} />
+            <Stack.Screen name="Statement" component={StatementScreen} />
+            <Stack.Screen name="PastBills" component={PastBillsScreen} />
+            <Stack.Screen name="PastBill" component={PastBillScreen} />
+            <Stack.Screen name="Return" component={ReturnScreen} />
+            <Stack.Screen name="ShopDetails" component={ShopDetailsScreen} />
+            <Stack.Screen name="ErasePhone" component={ErasePhoneScreen} />
+            <Stack.Screen name="EraseCloud" component={EraseCloudScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="ShopSetup" component={ShopSetupScreen} />
+          </>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

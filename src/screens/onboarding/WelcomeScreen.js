@@ -1,0 +1,79 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import Emblem from '#components/onboarding/Emblem';
+import ReturningShop from '#components/onboarding/ReturningShop';
+import { AppText, Glow, Page, Row, Tappable } from '#components/shared/index';
+import { CORNER, GAP } from '#constants/sizes';
+import { usePalette } from '#context/PaletteContext';
+import { useParts } from '#context/PartsContext';
+import { useWording } from '#context/WordingContext';
+import useTask from '#hooks/useTask';
+import { LANGUAGE_NAMES } from '#locales/createWording';
+import { changePhoneState } from '#services/phoneState';
+
+/** First launch. The phone's own language comes first, filled in. */
+export default function WelcomeScreen({ navigation }) {
+  const { t, language, isUrdu } = useWording();
+  const palette = usePalette();
+  const { db } = useParts();
+  const { run } = useTask();
+  const languages = isUrdu ? ['ur', 'en'] : ['en', 'ur'];
+
+  async function choose(chosen) {
+    await changePhoneState(db, { language: chosen });
+    navigation.navigate('ShopSetup');
+  }
+
+  function languageButton(lng) {
+    const isDefault = lng === language;
+    const fill = { backgroundColor: isDefault ? palette.paper : palette.glass };
+    return (
+      <View key={lng} style={styles.language}>
+        <AppText variant="label" tone="onPrimary" centered>
+          {t('onboarding.chooseLanguage', { lng })}
+        </AppText>
+        <Tappable
+          label={LANGUAGE_NAMES[lng]}
+          aria-selected={isDefault}
+          onPress={() => run('choose', () => choose(lng))}
+          style={[styles.button, fill, { borderColor: palette.glassBorder }]}
+        >
+          <AppText variant="section" tone={isDefault ? 'brand' : 'onPrimary'} centered>
+            {LANGUAGE_NAMES[lng]}
+          </AppText>
+        </Tappable>
+      </View>
+    );
+  }
+
+  return (
+    <Page>
+      <Glow />
+      <SafeAreaView style={styles.fill}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <Emblem />
+            <AppText variant="hero" tone="onPrimary" centered role="heading">
+              {t('common.appName')}
+            </AppText>
+            <AppText tone="onPrimaryMuted" centered>
+              {t('onboarding.tagline')}
+            </AppText>
+          </View>
+          <Row style={styles.languages}>{languages.map(languageButton)}</Row>
+          <ReturningShop />
+        </ScrollView>
+      </SafeAreaView>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: GAP.large, paddingVertical: GAP.medium, gap: 12 },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.small },
+  languages: { alignItems: 'flex-end' },
+  language: { flex: 1, gap: GAP.small },
+  button: { minHeight: 62, justifyContent: 'center', borderRadius: CORNER.button, borderWidth: 1 },
+});

@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+
+import CustomerPicker from '#components/khata/CustomerPicker';
+import CheckoutCash from '#components/pos/CheckoutCash';
+import CheckoutCustomer from '#components/pos/CheckoutCustomer';
+import CheckoutOutcome from '#components/pos/CheckoutOutcome';
+import MethodChips from '#components/pos/MethodChips';
+import {
+  ActionButton,
+  AppText,
+  KeyAmount,
+  Masthead,
+  Page,
+  PageBody,
+  PageFooter,
+  Segments,
+} from '#components/shared/index';
+import { PAYMENT_TYPES } from '#constants/trade';
+import { useWording } from '#context/WordingContext';
+import useCheckout from '#hooks/pos/useCheckout';
+
+/** Paid, Udhaar or Split. */
+export default function CheckoutScreen({ navigation }) {
+  const { t } = useWording();
+  const checkout = useCheckout();
+  const { form, total } = checkout;
+  const { paymentType } = form.typed;
+
+  return (
+    <Page>
+      <Masthead
+        title={t('checkout.title')}
+        subtitle={t('checkout.items', { count: checkout.itemCount })}
+        onBack={navigation.goBack}
+      >
+        <View>
+          <AppText variant="caption" tone="onPrimaryMuted" centered>
+            {t('checkout.total')}
+          </AppText>
+          <KeyAmount amount={total} tone="onPrimary" centered />
+        </View>
+      </Masthead>
+      <PageBody>
+        {total > 0 && (
+          <Segments
+            options={PAYMENT_TYPES.map((value) => ({ value, label: t(`paymentTypes.${value}`) }))}
+            value={paymentType}
+            onChange={checkout.choosePaymentType}
+          />
+        )}
+        {paymentType !== 'paid' && <CheckoutCustomer checkout={checkout} />}
+        {paymentType !== 'udhaar' && <CheckoutCash checkout={checkout} />}
+        {checkout.division && <CheckoutOutcome checkout={checkout} />}
+        {paymentType !== 'udhaar' && <MethodChips {...form.control('method')} />}
+        {paymentType === 'paid' && <CheckoutCustomer checkout={checkout} />}
+      </PageBody>
+      <PageFooter failure={form.failure}>
+        <ActionButton
+          icon="checkmark-circle"
+          label={t('checkout.confirm')}
+          busy={form.isBusy}
+          onPress={form.save}
+        />
+      </PageFooter>
+      {checkout.isPickingCustomer && (
+        <CustomerPicker
+          onPick={checkout.chooseCustomer}
+          onClose={() => checkout.setIsPickingCustomer(false)}
+        />
+      )}
+    </Page>
+  );
+}

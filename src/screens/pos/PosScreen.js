@@ -1,0 +1,88 @@
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import BillDiscountSheet from '#components/pos/BillDiscountSheet';
+import CartPanel from '#components/pos/CartPanel';
+import CounterList from '#components/pos/CounterList';
+import HoldSheet from '#components/pos/HoldSheet';
+import LineSheet from '#components/pos/LineSheet';
+import OpenItemSheet from '#components/pos/OpenItemSheet';
+import SellingSheets from '#components/pos/SellingSheets';
+import { GlassButton, Masthead, Page, Row, SearchField } from '#components/shared/index';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import useCounterSearch from '#hooks/pos/useCounterSearch';
+import useSelling from '#hooks/pos/useSelling';
+import useReading from '#hooks/useReading';
+import { countHeldBills } from '#services/carts';
+
+/** The counter. It does not read the cart itself, so adding an item leaves the list undrawn. */
+export default function PosScreen({ navigation }) {
+  const { t } = useWording();
+  const { shop } = useShop();
+  const heldCount = useReading(countHeldBills).data ?? 0;
+  const [sheet, setSheet] = useState(null);
+  const selling = useSelling();
+  const search = useCounterSearch({
+    onBarcode: selling.scan,
+    isCovered: selling.isAsking || sheet !== null,
+  });
+  const closeSheet = () => setSheet(null);
+  const editLine = useCallback((line) => setSheet({ name: 'line', line }), []);
+
+  function add(product) {
+    if (search.query !== '') search.clear();
+    selling.add(product);
+  }
+
+  function open(screen) {
+    search.stopTyping();
+    navigation.navigate(screen);
+  }
+
+  const heldButton = (
+    <GlassButton
+      icon="pause-circle-outline"
+      caption={t('pos.held')}
+      label={t('pos.heldCount', { count: heldCount })}
+      count={heldCount}
+      onPress={() => open('HeldBills')}
+    />
+  );
+
+  return (
+    <Page>
+      <Masthead title={shop.name} actions={heldButton}>
+        <Row>
+          <SearchField grow placeholder={t('pos.search')} {...search.field} />
+          <GlassButton
+            icon="barcode-outline"
+            label={t('camera.scan')}
+            onPress={() => open('Scan')}
+          />
+        </Row>
+      </Masthead>
+      <View style={styles.list}>
+        <CounterList query={search.query} onAdd={add} />
+      </View>
+      <CartPanel
+        onStep={selling.step}
+        onEditLine={editLine}
+        onOpenSheet={(name) => setSheet({ name })}
+        onCheckout={() => open('Checkout')}
+      />
+
+      {sheet?.name === 'line' && (
+        <LineSheet line={sheet.line} onChange={selling.change} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'discount' && <BillDiscountSheet onClose={closeSheet} />}
+      {sheet?.name === 'openItem' && <OpenItemSheet onClose={closeSheet} />}
+      {sheet?.name === 'hold' && <HoldSheet onClose={closeSheet} />}
+      <SellingSheets selling={selling} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, overflow: 'hidden' },
+});

@@ -1,0 +1,44 @@
+import { useIsFocused } from '@react-navigation/native';
+
+import Scanner from '#components/camera/Scanner';
+import SellingSheets from '#components/pos/SellingSheets';
+import { ActionButton, AppText, Card, FigureRow } from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useCart from '#hooks/pos/useCart';
+import useSelling from '#hooks/pos/useSelling';
+import { priceBill } from '#rules/bill';
+
+/** Scans item after item into the cart, showing the last one and the total. */
+export default function ScanScreen({ navigation }) {
+  const { t, money, quantity } = useWording();
+  const isFocused = useIsFocused();
+  const selling = useSelling();
+  const { lines, total } = priceBill(useCart((store) => store.cart));
+  const lastLine = lines[lines.length - 1];
+
+  return (
+    <>
+      <Scanner
+        isOn={isFocused}
+        isPaused={selling.isAsking}
+        wayOut={t('camera.searchInstead')}
+        onScan={selling.scan}
+        onClose={navigation.goBack}
+      >
+        <Card>
+          {lastLine ? (
+            <FigureRow
+              label={lastLine.nameSnapshot}
+              figure={quantity(lastLine.qty, lastLine.unit)}
+            />
+          ) : (
+            <AppText tone="muted">{t('camera.aim')}</AppText>
+          )}
+          <FigureRow large label={t('checkout.total')} figure={money(total)} />
+        </Card>
+        <ActionButton label={t('common.done')} onPress={navigation.goBack} />
+      </Scanner>
+      <SellingSheets selling={selling} />
+    </>
+  );
+}

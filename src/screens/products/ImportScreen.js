@@ -1,0 +1,98 @@
+import ImportPreview from '#components/products/ImportPreview';
+import {
+  ActionButton,
+  BlankSlate,
+  Card,
+  FigureRow,
+  GlassButton,
+  Masthead,
+  Notice,
+  Page,
+  PageBody,
+  PageFooter,
+  ProgressSheet,
+  Sheet,
+} from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useImport from '#hooks/products/useImport';
+import { willImport } from '#rules/catalog/planImport';
+
+/** Brings in a product list from a CSV file. */
+export default function ImportScreen({ navigation }) {
+  const { t } = useWording();
+  const flow = useImport();
+  const { draft, summary, running } = flow;
+  const count = draft?.rows.filter((row) => willImport(row, flow.existing)).length;
+
+  return (
+    <Page>
+      <Masthead
+        title={t('catalog.title')}
+        subtitle={draft?.fileName}
+        onBack={navigation.goBack}
+        actions={
+          draft && (
+            <GlassButton
+              icon="folder-open-outline"
+              label={t('catalog.pickAnother')}
+              onPress={flow.pickFile}
+            />
+          )
+        }
+      />
+      {draft ? (
+        <ImportPreview flow={flow} />
+      ) : (
+        <PageBody>
+          <BlankSlate
+            icon="document-text-outline"
+            title={t('catalog.introTitle')}
+            message={t('catalog.introMessage')}
+            action={{
+              tone: 'accent',
+              icon: 'download-outline',
+              label: t('catalog.template'),
+              onPress: flow.shareTemplate,
+            }}
+          />
+        </PageBody>
+      )}
+      <PageFooter failure={flow.failure}>
+        {draft ? (
+          <ActionButton
+            label={t('catalog.importCount', { count })}
+            disabled={count === 0}
+            onPress={flow.start}
+          />
+        ) : (
+          <ActionButton
+            icon="folder-open-outline"
+            label={t('catalog.pick')}
+            busy={running === 'pick'}
+            onPress={flow.pickFile}
+          />
+        )}
+      </PageFooter>
+
+      {running === 'import' && !summary && (
+        <ProgressSheet title={t('catalog.importing')} done={flow.progress} />
+      )}
+      {summary && (
+        <Sheet
+          title={t('catalog.finished')}
+          onClose={navigation.goBack}
+          footer={<ActionButton label={t('common.done')} onPress={navigation.goBack} />}
+        >
+          <Card>
+            <FigureRow label={t('catalog.added')} figure={summary.added} tone="good" />
+            <FigureRow label={t('catalog.updated')} figure={summary.updated} />
+            <FigureRow label={t('catalog.skipped')} figure={summary.skipped} />
+          </Card>
+          {summary.faulty > 0 && (
+            <Notice tone="warning">{t('catalog.faultyRows', { count: summary.faulty })}</Notice>
+          )}
+        </Sheet>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,97 @@
+import BarcodeField from '#components/products/BarcodeField';
+import PhotoField from '#components/products/PhotoField';
+import StockCard from '#components/products/StockCard';
+import {
+  ActionButton,
+  ChipRow,
+  GlassButton,
+  Labelled,
+  Masthead,
+  MoneyField,
+  Page,
+  PageBody,
+  PageFooter,
+  QuantityField,
+  QuestionSheet,
+  Row,
+  RowGroup,
+  SwitchRow,
+  TextField,
+} from '#components/shared/index';
+import { UNITS } from '#constants/trade';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import useProductForm from '#hooks/products/useProductForm';
+import { plainQuantity } from '#rules/numbers';
+
+/** Creates or edits a product. */
+export default function ProductFormScreen({ navigation, route }) {
+  const { t } = useWording();
+  const { shop } = useShop();
+  const { product } = route.params;
+  const { form, question, setCountsStock, showSavedCost, remove } = useProductForm(route.params);
+  const { unit, countsStock } = form.typed;
+
+  return (
+    <Page>
+      <Masthead
+        title={t(product ? 'products.edit' : 'products.create')}
+        onBack={navigation.goBack}
+        actions={
+          product && (
+            <GlassButton icon="trash-outline" label={t('products.delete')} onPress={remove} />
+          )
+        }
+      />
+      <PageBody>
+        <TextField label={t('common.name')} autoCapitalize="words" {...form.input('name')} />
+        <Row>
+          <MoneyField grow label={t('products.salePrice')} {...form.input('salePrice')} />
+          <MoneyField grow label={t('products.costPrice')} {...form.input('costPrice')} />
+        </Row>
+        <Labelled label={t('products.unit')}>
+          <ChipRow
+            wrap
+            options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
+            {...form.control('unit')}
+          />
+        </Labelled>
+        <RowGroup>
+          <SwitchRow
+            title={t('products.countStock')}
+            value={countsStock}
+            onChange={setCountsStock}
+          />
+        </RowGroup>
+        {countsStock && product && (
+          <StockCard productId={product.id} onCostChange={showSavedCost} />
+        )}
+        {countsStock && (
+          <Row>
+            {!product && (
+              <QuantityField
+                grow
+                label={t('products.stock')}
+                unit={unit}
+                {...form.input('stock')}
+              />
+            )}
+            <QuantityField
+              grow
+              label={t('products.lowAt')}
+              unit={unit}
+              placeholder={plainQuantity(shop.lowStockDefault)}
+              {...form.input('lowStockThreshold')}
+            />
+          </Row>
+        )}
+        <BarcodeField {...form.input('barcode')} />
+        <PhotoField {...form.control('photoUri')} />
+      </PageBody>
+      <PageFooter failure={form.hasErrors ? t('common.checkFields') : form.failure}>
+        <ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />
+      </PageFooter>
+      <QuestionSheet question={question} />
+    </Page>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+
+import NoProducts from '#components/products/NoProducts';
+import ProductRow from '#components/products/ProductRow';
+import {
+  ActionButton,
+  AddButton,
+  BlankSlate,
+  CardList,
+  ChipRow,
+  GlassButton,
+  ListTools,
+  Masthead,
+  Page,
+  SearchField,
+} from '#components/shared/index';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import useStockOrder from '#hooks/products/useStockOrder';
+import usePagedReading from '#hooks/usePagedReading';
+import useReading from '#hooks/useReading';
+import useSearchText from '#hooks/useSearchText';
+import { countProducts, listProducts } from '#services/productLists';
+
+const FILTERS = ['all', 'low', 'out'];
+
+/** The catalog, with what is running low or out. */
+export default function ProductsScreen({ navigation }) {
+  const { t } = useWording();
+  const { lowStockDefault } = useShop().shop;
+  const [query, search] = useSearchText();
+  const [filter, setFilter] = useState('all');
+  const products = usePagedReading(listProducts, { query, filter, lowStockDefault });
+  const counts = useReading(countProducts, lowStockDefault).data;
+  const sendOrder = useStockOrder(query);
+
+  const importButton = (
+    <GlassButton
+      icon="download-outline"
+      caption={t('catalog.import')}
+      label={t('catalog.title')}
+      onPress={() => navigation.navigate('Import')}
+    />
+  );
+  const wellStocked = (
+    <BlankSlate
+      icon="checkmark-circle-outline"
+      tone="good"
+      title={t('products.stockedTitle')}
+      message={t('products.stockedMessage')}
+      action={{ label: t('common.showAll'), onPress: () => setFilter('all') }}
+    />
+  );
+
+  return (
+    <Page>
+      <Masthead title={t('products.title')} actions={importButton}>
+        <SearchField placeholder={t('products.search')} onChangeText={search} />
+      </Masthead>
+      <ListTools>
+        <ChipRow
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(`stockFilters.${value}`, { total: counts?.[value] ?? '' }),
+          }))}
+          value={filter}
+          onChange={setFilter}
+        />
+        {filter !== 'all' && products.data?.length > 0 && (
+          <ActionButton
+            tone="good"
+            icon="logo-whatsapp"
+            label={t('products.sendOrder')}
+            onPress={sendOrder}
+          />
+        )}
+      </ListTools>
+      <CardList
+        underAddButton
+        reading={products}
+        renderRow={(product) => (
+          <ProductRow
+            product={product}
+            onPress={() => navigation.navigate('ProductForm', { product })}
+          />
+        )}
+        empty={filter === 'all' ? <NoProducts query={query} /> : wellStocked}
+      />
+      <AddButton label={t('products.add')} onPress={() => navigation.navigate('ProductForm', {})} />
+    </Page>
+  );
+}

@@ -1,0 +1,95 @@
+import Bars from '#components/reports/Bars';
+import ChartCard from '#components/reports/ChartCard';
+import RangeChips from '#components/reports/RangeChips';
+import TakingsCards from '#components/reports/TakingsCards';
+import Trend from '#components/reports/Trend';
+import BackupReminder from '#components/settings/BackupReminder';
+import {
+  AppText,
+  Badge,
+  BlankSlate,
+  GlassButton,
+  ListRow,
+  Masthead,
+  Page,
+  PageBody,
+  Pending,
+  RowGroup,
+} from '#components/shared/index';
+import { useWording } from '#context/WordingContext';
+import useDateRange from '#hooks/reports/useDateRange';
+import useReading from '#hooks/useReading';
+import { getReport } from '#services/reports';
+
+/** What the shop sold and earned. */
+export default function ReportsScreen({ navigation }) {
+  const { t, day, money, quantity } = useWording();
+  const range = useDateRange('today');
+  const reading = useReading(getReport, range.days);
+  const report = reading.data;
+  const { from, to } = range.days;
+  const hasSales = report?.takings.length > 0;
+
+  return (
+    <Page>
+      <Masthead
+        title={t('reports.title')}
+        subtitle={from === to ? day(from) : t('common.range', { from: day(from), to: day(to) })}
+        actions={
+          <GlassButton
+            icon="receipt-outline"
+            caption={t('bills.open')}
+            onPress={() => navigation.navigate('PastBills')}
+          />
+        }
+      >
+        <RangeChips presets={['today', 'week', 'month', 'year']} range={range} />
+      </Masthead>
+      {!report && <Pending reading={reading} />}
+      {report && (
+        <PageBody>
+          <BackupReminder />
+          {hasSales ? (
+            <ChartCard report={report} figure="sales" title={t('reports.sales')} Marks={Bars}>
+              <Badge tone="accent">{t('reports.billCount', { count: report.billCount })}</Badge>
+            </ChartCard>
+          ) : (
+            <BlankSlate
+              icon="bar-chart-outline"
+              title={t('reports.noneTitle')}
+              message={t('reports.noneMessage')}
+              action={{ label: t('reports.makeBill'), onPress: () => navigation.navigate('Pos') }}
+            />
+          )}
+          <TakingsCards report={report} />
+          {hasSales && (
+            <ChartCard report={report} figure="profit" title={t('reports.profit')} Marks={Trend}>
+              {report.isProfitPartial && (
+                <>
+                  <Badge tone="warning">{t('reports.profitPartial')}</Badge>
+                  <AppText variant="small" tone="muted">
+                    {t('reports.profitPartialHint')}
+                  </AppText>
+                </>
+              )}
+            </ChartCard>
+          )}
+          {report.topItems.length > 0 && (
+            <RowGroup label={t('reports.topItems')}>
+              {report.topItems.map((item, position) => (
+                <ListRow
+                  key={item.id}
+                  tile={{ name: String(position + 1) }}
+                  title={item.name}
+                  subtitle={quantity(item.qty, item.unit)}
+                >
+                  <AppText variant="figure">{money(item.revenue)}</AppText>
+                </ListRow>
+              ))}
+            </RowGroup>
+          )}
+        </PageBody>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,80 @@
+import AccountRows from '#components/account/AccountRows';
+import DataRows from '#components/settings/DataRows';
+import {
+  AppText,
+  ChoiceRow,
+  ListRow,
+  Masthead,
+  Page,
+  PageBody,
+  QuestionSheet,
+  RowGroup,
+  SwitchRow,
+} from '#components/shared/index';
+import { useParts } from '#context/PartsContext';
+import { useShop } from '#context/ShopContext';
+import { useWording } from '#context/WordingContext';
+import usePreferences from '#hooks/settings/usePreferences';
+import { LANGUAGE_NAMES } from '#locales/createWording';
+
+const THEMES = ['system', 'light', 'dark'];
+const RECEIPT_WIDTHS = [58, 80];
+
+/** The shop, this phone, the account and the data. */
+export default function ShopSettingsScreen({ navigation }) {
+  const { t, ltr } = useWording();
+  const { device } = useParts();
+  const { shop } = useShop();
+  const { control, lateSummary, question } = usePreferences();
+
+  return (
+    <Page>
+      <Masthead title={t('settings.title')} subtitle={shop.name} />
+      <PageBody>
+        <RowGroup>
+          <ListRow
+            tile={{ icon: 'storefront-outline' }}
+            title={t('settings.shopDetails')}
+            subtitle={t('settings.shopDetailsHint')}
+            onPress={() => navigation.navigate('ShopDetails')}
+          />
+        </RowGroup>
+        <RowGroup label={t('settings.thisPhone')}>
+          <ChoiceRow
+            icon="language-outline"
+            title={t('settings.language')}
+            options={Object.entries(LANGUAGE_NAMES).map(([value, label]) => ({ value, label }))}
+            {...control('language')}
+          />
+          <ChoiceRow
+            icon="contrast-outline"
+            title={t('settings.theme')}
+            options={THEMES.map((value) => ({ value, label: t(`themes.${value}`) }))}
+            {...control('theme')}
+          />
+          <ChoiceRow
+            icon="print-outline"
+            title={t('settings.receiptWidth')}
+            options={RECEIPT_WIDTHS.map((value) => ({
+              value,
+              label: t('settings.millimetres', { value }),
+            }))}
+            {...control('receiptWidth')}
+          />
+          <SwitchRow
+            tile={{ icon: 'notifications-outline' }}
+            title={t('settings.lateSummary')}
+            subtitle={t('settings.lateSummaryHint')}
+            {...lateSummary}
+          />
+        </RowGroup>
+        {device.signIn && <AccountRows />}
+        <DataRows />
+        <AppText variant="caption" tone="muted" centered>
+          {t('settings.version', { version: ltr(device.appVersion) })}
+        </AppText>
+      </PageBody>
+      <QuestionSheet question={question} />
+    </Page>
+  );
+}
