@@ -1,0 +1,21 @@
+import buildServer from './buildServer.js';
+import createGoogleVerifier from './google.js';
+import openPostgresStore from './postgres/openPostgresStore.js';
+import readSettings from './settings.js';
+
+async function start() {
+  const { databaseUrl, googleClientIds, host, port, ...options } = readSettings(process.env);
+  const server = await buildServer({
+    store: await openPostgresStore(databaseUrl),
+    verifyIdToken: createGoogleVerifier(googleClientIds),
+    logStream: process.stdout,
+    ...options,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+  await server.listen({ host, port });
+}
+
+start().catch((error) => {
+  console.error(`The server cannot start: ${error.message || error.code}`);
+  process.exit(1);
+});

@@ -1,0 +1,49 @@
+import multipart from '@fastify/multipart';
+import { imageDimensionsFromData } from 'image-dimensions';
+
+import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE } from '#constants/limits';
+
+import HttpError from '../HttpError.js';
+import { sha256 } from '../tokens.js';
+import having from './having.js';
+
+const BY_HASH = {
+  schema: { params: having({ hash: { type: 'string', pattern: '^[0-9a-f]{64}$' } }) },
+};
+
+async function readUpload(request) {
+  try {
+    return await (await request.file()).toBuffer();
+  } catch (error) {
+    throw error.statusCode ? error : new HttpError(400, 'Send one whole file');
+  }
+}
+
+function checkPhoto(bytes) {
+  const image = imageDimensionsFromData(bytes);
+  if (image?.type !== 'jpeg') throw new HttpError(415, 'A photo must be a JPEG');
+  if (Math.max(image.width, image.height) > MAX_PHOTO_SIDE) {
+    throw new HttpError(422, `A photo may be at most ${MAX_PHOTO_SIDE} px on its longer side`);
+  }
+}
+
+export default async function mediaRoutes(server, { store }) {
+  await server.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 0 } });
+
+  server.post('/media', async (request) => {
+    const jpeg = await readUpload(request);
+    checkPhoto(jpeg);
+    const hash = sha256(jpeg);
+    await store.savePhoto(request.shopId, hash, jpeg);
+    return { url: `/media/${hash}` };
+  });
+
+  server.get('/media/:hash', BY_HASH, async (request, reply) => {
+    const jpeg = await store.readPhoto(request.shopId, request.params.hash);
+    if (!jpeg) throw new HttpError(404, 'No such photo');
+    return reply
+      .type('image/jpeg')
+      .headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' })
+      .send(jpeg);
+  });
+}
