@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+
+const useDirection = create(() => 'ltr');
+
+// On a phone, text aligned 'left' goes to the start side, and an input has no focus ring.
+const AS_ON_A_PHONE = `
+  html[dir='rtl'] [style*='text-align: left'] { text-align: right !important; }
+  input, textarea { outline: none; }
+`;
+
+export function setDirection(direction) {
+  document.documentElement.dir = direction;
+  useDirection.setState(direction);
+}
+
+/** Makes the browser lay the app out in the way that a phone does. */
+export default function Frame({ children }) {
+  return (
+    <View dir={useDirection()} style={styles.frame}>
+      <style>{AS_ON_A_PHONE}</style>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+});

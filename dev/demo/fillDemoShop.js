@@ -1,0 +1,119 @@
+import { ONE_RUPEE, ONE_UNIT } from '../../src/constants/limits.js';
+import { LOOSE_UNITS } from '../../src/constants/trade.js';
+import openDatabase from '../../src/db/openDatabase.js';
+import { priceBill } from '../../src/rules/bill.js';
+import { likelyCash } from '../../src/rules/payment.js';
+import { holdCart } from '../../src/services/carts.js';
+import { addCustomer, getCustomer } from '../../src/services/customers.js';
+import { receivePayment } from '../../src/services/ledger.js';
+import { changePhoneState } from '../../src/services/phoneState.js';
+import { addProduct } from '../../src/services/products.js';
+import { completeBill } from '../../src/services/sales.js';
+import { getSettings, setUpShop } from '../../src/services/shop.js';
+import { adjustStock } from '../../src/services/stock.js';
+import cartOf from '../cartOf.js';
+import createRandom from '../random.js';
+import { CUSTOMERS, PRODUCTS } from './samples.js';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTE_MS = 60 * 1000;
+const DAYS_OPEN = 14;
+
+/** Two weeks in the life of a kiryana shop, written through the real services. */
+export default async function fillDemoShop(connection, language) {
+  const today = Date.now();
+  const clock = { now: today - DAYS_OPEN * DAY_MS };
+  const db = await openDatabase(connection, () => clock.now);
+  if ((await getSettings(db)).shop) return;
+
+  // Hundreds of commits, none of which needs to survive a power cut.
+  await connection.execAsync('PRAGMA journal_mode = MEMORY; PRAGMA synchronous = OFF');
+  const named = (english, urdu) => (language === 'ur' ? urdu : english);
+  await setUpShop(db, { name: named('Madina Store', 'مدینہ اسٹور'), currency: 'PKR' });
+  const products = await addProducts(db, named);
+  const [, , ...regulars] = await addCustomers(db, named, today, clock);
+
+  const random = createRandom(7);
+  for (let daysAgo = DAYS_OPEN - 1; daysAgo >= 0; daysAgo -= 1) {
+    for (let toCome = random.between(4, 9); toCome > 0; toCome -= 1) {
+      clock.now = today - daysAgo * DAY_MS - toCome * 17 * MINUTE_MS;
+      await sell(db, random, products, regulars);
+    }
+    const payment = { customerId: random.oneOf(regulars).id, amount: 500 * ONE_RUPEE };
+    if (daysAgo % 2 === 0) await receivePayment(db, payment);
+  }
+
+  const settled = await getCustomer(db, regulars[2].id);
+  if (settled.balance > 0)
+    await receivePayment(db, { customerId: settled.id, amount: settled.balance });
+  for (const { id: productId, left: qty } of products) {
+    await adjustStock(db, {
+      productId,
+      way: 'count',
+      qty,
+      note: named('Recounted', 'دوبارہ گنتی'),
+    });
+  }
+  await holdCart(
+    db,
+    cartOf(db, [
+      [products[4], 5000],
+      [products[5], 1000],
+    ]),
+    named('Blue shawl', 'نیلی چادر'),
+  );
+  await holdCart(
+    db,
+    cartOf(db, [
+      [products[9], 1000],
+      [products[1], 2000],
+    ]),
+    '',
+  );
+  await changePhoneState(db, { lastBackupAt: today - 2 * DAY_MS });
+}
+
+async function addProducts(db, named) {
+  const products = [];
+  for (const [english, urdu, unit, price, cost, left] of PRODUCTS) {
+    const product = await addProduct(db, {
+      name: named(english, urdu),
+      unit,
+      salePrice: price * ONE_RUPEE,
+      costPrice: cost && cost * ONE_RUPEE,
+      stock: (Math.ceil(left) + 25) * ONE_UNIT,
+      barcode: LOOSE_UNITS.includes(unit) ? null : String(8964000000016 + products.length),
+    });
+    products.push({ ...product, left: left * ONE_UNIT });
+  }
+  return products;
+}
+
+async function addCustomers(db, named, today, clock) {
+  const customers = [];
+  for (const [english, urdu, phone, balance, age] of CUSTOMERS) {
+    clock.now = today - age * DAY_MS;
+    const opening = balance > 0 && { amount: balance * ONE_RUPEE, direction: 1 };
+    customers.push(await addCustomer(db, { name: named(english, urdu), phone, opening }));
+  }
+  return customers;
+}
+
+function sell(db, random, products, regulars) {
+  const chosen = new Set(
+    Array.from({ length: random.between(1, 4) }, () => random.oneOf(products)),
+  );
+  const quantityOf = ({ unit }) => random.between(1, 3) * (LOOSE_UNITS.includes(unit) ? 500 : 1000);
+  const cart = cartOf(
+    db,
+    [...chosen].map((product) => [product, quantityOf(product)]),
+  );
+  const { total } = priceBill(cart);
+
+  if (random.percent(18)) {
+    return completeBill(db, cart, { paymentType: 'udhaar', customerId: random.oneOf(regulars).id });
+  }
+  if (random.percent(12))
+    return completeBill(db, cart, { paymentType: 'paid', method: 'wallet', cash: total });
+  return completeBill(db, cart, { paymentType: 'paid', cash: likelyCash(total)[0] ?? total });
+}

@@ -1,0 +1,37 @@
+/** Stands in for the phone's cache and share sheet. Like them, it refuses a file it does not hold. */
+export default function createMemoryFiles(onShare) {
+  const cache = new Map();
+
+  function put(name, parts) {
+    const uri = `file:///cache/${name}`;
+    cache.set(uri, parts);
+    return uri;
+  }
+
+  function partsOf(uri) {
+    if (!cache.has(uri)) throw new Error('Only an existing file:// uri can be read');
+    return cache.get(uri);
+  }
+
+  return {
+    partsOf,
+    hold: (content) => put('unnamed', [content]),
+
+    create(name) {
+      const uri = put(name, []);
+      return { uri, append: (text) => void partsOf(uri).push(text) };
+    },
+    rename: async (uri, name) => put(name, partsOf(uri)),
+    share: async (uri, mimeType) =>
+      onShare({ name: uri.split('/').pop(), parts: partsOf(uri), mimeType }),
+    clearOutgoing: () => cache.clear(),
+    clearCache: () => cache.clear(),
+  };
+}
+
+/** Text or bytes, in the shape that the phone's file picker gives. */
+export function pickedFile(content, name = 'picked') {
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  const read = async (offset, length) => Uint8Array.from(bytes.subarray(offset, offset + length));
+  return { name, size: bytes.length, read };
+}
