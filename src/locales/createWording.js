@@ -1,5 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { ONE_UNIT } from '#constants/limits';
 import { CURRENCIES } from '#constants/trade';
 import i18n from '#locales/i18n';
 import { dayOf } from '#rules/days';
@@ -34,7 +35,11 @@ export default function createWording(language, currency, t = i18n.getFixedT(lan
     signedMoney: (amount) =>
       ltr(`${amount < 0 ? '−' : '+'}\u00A0${symbol}\u00A0${digits(Math.abs(amount))}`),
     count,
-    quantity: (qty, unit) => t('common.quantity', { qty: count(qty), unit: t(`units.${unit}`) }),
+    quantity: (qty, unit) =>
+      t('common.quantity', {
+        qty: count(qty),
+        unit: t(`units.${unit}`, { count: qty / ONE_UNIT }),
+      }),
     month,
     shortDay,
     day: fullDay,

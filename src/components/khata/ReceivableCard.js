@@ -21,7 +21,7 @@ export default function ReceivableCard({ summary }) {
         {summary.late > 0 && (
           <View style={styles.late}>
             <AppText variant="caption" tone="muted">
-              {t('khata.ofWhichLate')}
+              {t('khata.lateCustomers')}
             </AppText>
             <AppText variant="figure" tone="bad">
               {money(summary.lateAmount)}

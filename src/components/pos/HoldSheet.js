@@ -1,8 +1,9 @@
-import { ActionButton, Row, Sheet, TextField } from '#components/shared/index';
+import { ActionButton, QuestionSheet, Row, Sheet, TextField } from '#components/shared/index';
 import { MAX_NAME_LENGTH } from '#constants/limits';
 import { useWording } from '#context/WordingContext';
 import useCart from '#hooks/pos/useCart';
 import useForm from '#hooks/useForm';
+import useQuestion from '#hooks/useQuestion';
 import useToast from '#hooks/useToast';
 import { textField } from '#rules/fields';
 
@@ -10,6 +11,7 @@ import { textField } from '#rules/fields';
 export default function HoldSheet({ onClose }) {
   const { t } = useWording();
   const toast = useToast();
+  const { ask, question } = useQuestion();
   const { hold, clear } = useCart((store) => store);
 
   const form = useForm({
@@ -21,7 +23,14 @@ export default function HoldSheet({ onClose }) {
     },
   });
 
-  function discard() {
+  async function discard() {
+    const isAgreed = await ask({
+      title: t('pos.clearTitle'),
+      message: t('pos.neverSold'),
+      yes: t('pos.clearBill'),
+      tone: 'bad',
+    });
+    if (!isAgreed) return;
     clear().catch(toast.failed);
     onClose();
   }
@@ -32,6 +41,7 @@ export default function HoldSheet({ onClose }) {
       <ActionButton grow icon="pause" label={t('pos.holdBill')} onPress={form.save} />
     </Row>
   );
+  if (question) return <QuestionSheet question={question} />;
   return (
     <Sheet title={t('pos.holdTitle')} failure={form.failure} footer={footer} onClose={onClose}>
       <TextField

@@ -17,7 +17,7 @@ export default function NoProducts({ query, isForCart }) {
         icon="cube-outline"
         title={t('products.noneTitle')}
         message={t('products.noneMessage')}
-        action={{ label: t('products.addFirst'), onPress: add }}
+        action={{ label: t('products.add'), onPress: add }}
       />
     );
   }

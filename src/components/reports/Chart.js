@@ -14,8 +14,8 @@ const AXIS_WIDTH = 42;
 const LABEL_WIDTH = 64;
 
 /**
- * Axes, and a value on tap, for `points` of `{ label, amount }`. `Marks` draws the points.
- * Time runs the way the language does.
+ * Axes, and a value on tap, for `points` of `{ label, axisLabel, amount }`.
+ * `Marks` draws the points. Time runs the way the language does.
  */
 export default function Chart({ points, Marks }) {
   const palette = usePalette();
@@ -84,7 +84,7 @@ export default function Chart({ points, Marks }) {
       </View>
       <View style={styles.labels}>
         {points.map(
-          ({ label }, position) =>
+          ({ axisLabel }, position) =>
             hasLabel(position) && (
               <View
                 key={position}
@@ -97,7 +97,7 @@ export default function Chart({ points, Marks }) {
                   numberOfLines={1}
                   maxFontSizeMultiplier={1}
                 >
-                  {label}
+                  {axisLabel}
                 </AppText>
               </View>
             ),

@@ -6,16 +6,17 @@ import { chartPeriods } from '#rules/chart';
 
 import Chart from './Chart';
 
-function periodLabel({ shortDay, month }, name) {
-  if (name.length === 10) return shortDay(name);
-  return name.length === 7 ? `${month(name)} ${name.slice(0, 4)}` : name;
+function labelsOf({ shortDay, month }, name) {
+  if (name.length === 10) return { label: shortDay(name), axisLabel: shortDay(name) };
+  if (name.length === 4) return { label: name, axisLabel: name };
+  return { label: `${month(name)} ${name.slice(0, 4)}`, axisLabel: month(name) };
 }
 
 /** One of a report's figures, 'sales' or 'profit', over its chart. Children are its badges. */
 export default function ChartCard({ report, figure, title, Marks, children }) {
   const wording = useWording();
   const points = chartPeriods(report).map((period) => ({
-    label: periodLabel(wording, period.name),
+    ...labelsOf(wording, period.name),
     amount: period[figure],
   }));
   const total = report[figure];

@@ -33,6 +33,7 @@ export { default as Icon } from './layout/Icon';
 export { default as Labelled } from './layout/Labelled';
 export { default as ListTools } from './layout/ListTools';
 export { default as Masthead } from './layout/Masthead';
+export { default as MixedText } from './layout/MixedText';
 export { default as Page } from './layout/Page';
 export { default as PageBody } from './layout/PageBody';
 export { default as PageFooter } from './layout/PageFooter';

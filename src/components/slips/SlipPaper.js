@@ -1,5 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { MixedText } from '#components/shared/index';
 import { GAP } from '#constants/sizes';
 import { usePalette } from '#context/PaletteContext';
 import { hasUrdu } from '#rules/text';
@@ -14,12 +15,13 @@ export default function SlipPaper({ slip, ref }) {
     const urduFace = isStrong ? styles.urduStrong : styles.urdu;
     const latinFace = isStrong ? styles.latinStrong : styles.latin;
     return (
-      <Text
+      <MixedText
+        latinFont={latinFace.fontFamily}
         maxFontSizeMultiplier={1.3}
         style={[hasUrdu(text) ? urduFace : latinFace, layout, { color: ink }]}
       >
         {text}
-      </Text>
+      </MixedText>
     );
   }
 

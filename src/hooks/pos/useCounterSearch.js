@@ -3,7 +3,7 @@ import { useCallback, useRef, useState } from 'react';
 
 import { useParts } from '#context/PartsContext';
 import useSearchText from '#hooks/useSearchText';
-import { looksLikeBarcode } from '#rules/barcode';
+import { looksLikeBarcode, withoutTypedText } from '#rules/barcode';
 import { createGunText } from '#rules/scanning';
 import { findByBarcode } from '#services/productLookup';
 
@@ -47,7 +47,8 @@ export default function useCounterSearch({ onBarcode, isCovered }) {
     const entered = gunText.unused(text).trim();
     stopTyping();
     if (entered === '') return;
-    if (!looksLikeBarcode(entered) && (await findByBarcode(db, entered)).length === 0) return;
+    const isCode = looksLikeBarcode(withoutTypedText(entered));
+    if (!isCode && (await findByBarcode(db, entered)).length === 0) return;
 
     gunText.markUsed(text);
     clear();

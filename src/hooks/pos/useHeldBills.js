@@ -32,7 +32,7 @@ export default function useHeldBills() {
   async function remove(id) {
     const isAgreed = await ask({
       title: t('pos.deleteHeldTitle'),
-      message: t('pos.deleteHeldMessage'),
+      message: t('pos.neverSold'),
       yes: t('common.delete'),
       tone: 'bad',
     });

@@ -8,7 +8,7 @@ const FIRST_DAYS = {
   week: (today) => shiftDay(today, -6),
   thirtyDays: (today) => shiftDay(today, -29),
   month: (today) => `${today.slice(0, 7)}-01`,
-  year: (today) => `${today.slice(0, 4)}-01-01`,
+  year: (today) => shiftDay(today, -364),
 };
 
 /** A range of `days`: a preset that ends today, or two days that were picked. */

@@ -64,7 +64,8 @@ export default {
     g: 'g',
     l: 'L',
     ml: 'ml',
-    pack: 'pack',
+    pack: 'packs',
+    pack_one: 'pack',
     dozen: 'dozen',
   },
   refusals: {

@@ -51,7 +51,8 @@ export default {
     parkAndResume: 'Hold and resume',
     deleteHeld: 'Delete {{name}}',
     deleteHeldTitle: 'Delete this held bill?',
-    deleteHeldMessage: 'It was never sold, so stock and the khata do not change.',
+    clearTitle: 'Clear this bill?',
+    neverSold: 'It was never sold, so stock and the khata do not change.',
   },
   checkout: {
     title: 'Checkout',

@@ -2,7 +2,7 @@ export default {
   khata: {
     title: 'Khata',
     receivable: 'Total receivable',
-    ofWhichLate: 'Of which late',
+    lateCustomers: 'Late customers',
     search: 'Name or phone',
     unpaidToday: 'Unpaid since today',
     unpaidFor_one: 'Unpaid for {{count}} day',
@@ -19,7 +19,6 @@ export default {
     noMatchMessage: 'No customer is in this list.',
     searchForMore: 'Search to find the others.',
     add: 'Add customer',
-    addFirst: 'Add your first customer',
     newCustomer: 'New customer',
     edit: 'Edit customer',
     delete: 'Delete customer',

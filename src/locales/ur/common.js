@@ -31,7 +31,7 @@ export default {
     both: '{{first}} · {{second}}',
     range: '{{from}} سے {{to}}',
     shortDay: '{{date}} {{month}}',
-    moment: '{{day}}، {{time}}',
+    moment: '{{day}} · {{time}}',
     quantity: '{{qty}} {{unit}}',
     nameAndQuantity: '{{name}}، {{qty}}',
   },
@@ -65,6 +65,7 @@ export default {
     l: 'لیٹر',
     ml: 'ملی لیٹر',
     pack: 'پیکٹ',
+    pack_one: 'پیکٹ',
     dozen: 'درجن',
   },
   refusals: {

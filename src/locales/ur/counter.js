@@ -51,7 +51,8 @@ export default {
     parkAndResume: 'روک کر یہ کھولیں',
     deleteHeld: '{{name}} مٹائیں',
     deleteHeldTitle: 'یہ رکا ہوا بل مٹا دیں؟',
-    deleteHeldMessage: 'یہ بکا نہیں تھا، اس لیے اسٹاک اور کھاتے پر فرق نہیں پڑے گا۔',
+    clearTitle: 'یہ بل خالی کر دیں؟',
+    neverSold: 'یہ بکا نہیں تھا، اس لیے اسٹاک اور کھاتے پر فرق نہیں پڑے گا۔',
   },
   checkout: {
     title: 'بل بنائیں',

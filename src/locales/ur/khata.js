@@ -2,7 +2,7 @@ export default {
   khata: {
     title: 'کھاتہ',
     receivable: 'کل لینے ہیں',
-    ofWhichLate: 'ان میں لیٹ',
+    lateCustomers: 'لیٹ گاہک',
     search: 'نام یا فون نمبر',
     unpaidToday: 'آج سے باقی',
     unpaidFor_one: '{{count}} دن سے باقی',
@@ -19,7 +19,6 @@ export default {
     noMatchMessage: 'اس فہرست میں کوئی گاہک نہیں۔',
     searchForMore: 'باقی گاہکوں کے لیے تلاش کریں۔',
     add: 'گاہک شامل کریں',
-    addFirst: 'پہلا گاہک شامل کریں',
     newCustomer: 'نیا گاہک',
     edit: 'گاہک میں تبدیلی',
     delete: 'گاہک مٹائیں',

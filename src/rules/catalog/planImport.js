@@ -1,7 +1,7 @@
 import { barcodeKey } from '#rules/barcode';
 import { hasRequiredColumns } from '#rules/catalog/columns';
 import matchRows from '#rules/catalog/matchRows';
-import readRow from '#rules/catalog/readRow';
+import readRow, { usesDecimalCommas } from '#rules/catalog/readRow';
 import { checkQuantity, plainQuantity } from '#rules/numbers';
 import Refusal, { attempt } from '#rules/Refusal';
 import { foldText } from '#rules/text';
@@ -35,10 +35,15 @@ function fractionProblem(listed, existing) {
 export default function planImport(table, columns, products) {
   if (!hasRequiredColumns(columns)) throw new Refusal('catalog.columnsNeeded');
 
+  const layout = {
+    columns,
+    width: table.headings.length,
+    hasDecimalCommas: usesDecimalCommas(table, columns),
+  };
   const firstRows = new Map();
   const rows = table.rows.map((row) => {
     const { line, cells } = row;
-    const { value: listed, refusal } = attempt(() => readRow(row, columns, table.headings.length));
+    const { value: listed, refusal } = attempt(() => readRow(row, layout));
     if (refusal) return { line, name: cells[columns.name]?.trim(), problem: refusal };
 
     const { name } = listed;

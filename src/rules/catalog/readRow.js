@@ -27,10 +27,26 @@ const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e\d+$/i;
 // What a wrong encoding leaves: the replacement character, or question marks for whole words.
 const UNREADABLE = /\uFFFD|\?{3}/;
 
+const TOTAL = /^((grand |sub ?)?totals?|کل|میزان):?$/i;
+const DECIMAL_COMMA = /\d,\d\d?$/;
+const THOUSANDS_OR_DECIMALS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** Whether the file writes 12.5 as 12,5, in which case its 1.250 could be either 1.25 or 1250. */
+export function usesDecimalCommas({ rows }, { price, cost, stock }) {
+  const figures = rows.flatMap(({ cells }) => [cells[price], cells[cost], cells[stock]]);
+  const count = (pattern) => figures.filter((figure) => pattern.test(figure?.trim())).length;
+  // A single one is more likely a slip of the finger than the file's way of writing.
+  return count(DECIMAL_COMMA) > 1 && count(/\.\d\d?$/) === 0;
+}
+
 function readName(text) {
   if (text.length > MAX_NAME_LENGTH)
     throw new Refusal('refusals.tooLong', { most: MAX_NAME_LENGTH });
   return text;
+}
+
+function refuseIfUnclear(figure) {
+  if (THOUSANDS_OR_DECIMALS.test(figure)) throw new Refusal('catalog.unclearFigure');
 }
 
 function notNegative(value) {
@@ -39,7 +55,10 @@ function notNegative(value) {
 }
 
 function readMoney(text) {
-  return notNegative(parseAmount(text.replace(CURRENCY_MARKS, '')));
+  const figure = text.replace(CURRENCY_MARKS, '');
+  // Money has two decimals, so a point before three digits may well mark thousands.
+  if (figure.includes('.')) refuseIfUnclear(figure);
+  return notNegative(parseAmount(figure));
 }
 
 // Whether decimals are allowed is checked later, once the product's unit is known.
@@ -60,7 +79,7 @@ function readBarcode(text) {
 }
 
 /** A row as a product, with null for each blank cell. A faulty row is refused, naming the cell. */
-export default function readRow(row, columns, width) {
+export default function readRow(row, { columns, width, hasDecimalCommas }) {
   if (row.hasStrayQuote) throw new Refusal('catalog.strayQuote', { lastLine: row.lastLine });
   if (row.cells.length > width) throw new Refusal('catalog.extraCells');
 
@@ -76,7 +95,11 @@ export default function readRow(row, columns, width) {
   }
 
   if (textOf('name') === '') throw new Refusal('catalog.noName');
+  if (TOTAL.test(textOf('name')) && !textOf('barcode') && !textOf('unit'))
+    throw new Refusal('catalog.totalRow');
   if (textOf('price') === '') throw new Refusal('catalog.noPrice');
+  if (hasDecimalCommas) ['price', 'cost', 'stock'].forEach((field) => read(field, refuseIfUnclear));
+
   return {
     name: read('name', readName, `${textOf('name')} ${textOf('variation')}`.trim()),
     salePrice: read('price', readMoney),

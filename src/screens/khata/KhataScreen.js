@@ -76,11 +76,11 @@ export default function KhataScreen({ navigation }) {
             icon="book-outline"
             title={t(isBlank ? 'khata.noneTitle' : 'common.noMatch')}
             message={t(isBlank ? 'khata.noneMessage' : 'khata.noMatchMessage')}
-            action={isBlank && { label: t('khata.addFirst'), onPress: add }}
+            action={isBlank && { label: t('khata.add'), onPress: add }}
           />
         }
       />
-      <AddButton icon="person-add" label={t('khata.add')} onPress={add} />
+      {!isBlank && <AddButton icon="person-add" label={t('khata.add')} onPress={add} />}
     </Page>
   );
 }

@@ -31,7 +31,7 @@ export default function PosScreen({ navigation }) {
   const editLine = useCallback((line) => setSheet({ name: 'line', line }), []);
 
   function add(product) {
-    if (search.query !== '') search.clear();
+    search.clear();
     selling.add(product);
   }
 

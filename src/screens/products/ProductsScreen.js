@@ -86,7 +86,12 @@ export default function ProductsScreen({ navigation }) {
         )}
         empty={filter === 'all' ? <NoProducts query={query} /> : wellStocked}
       />
-      <AddButton label={t('products.add')} onPress={() => navigation.navigate('ProductForm', {})} />
+      {counts?.all !== 0 && (
+        <AddButton
+          label={t('products.add')}
+          onPress={() => navigation.navigate('ProductForm', {})}
+        />
+      )}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { CORNER, GAP, TOUCH_TARGET } from '#constants/sizes';
+import { CORNER, TOUCH_TARGET } from '#constants/sizes';
 import { usePalette } from '#context/PaletteContext';
 
 import AppText from '../layout/AppText';
@@ -56,13 +56,13 @@ export default function ChipRow({ options, value, onChange, onGradient, wrap }) 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', columnGap: GAP.small },
+  row: { flexDirection: 'row', columnGap: 6 },
   wrap: { flexWrap: 'wrap' },
   target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 38,
     justifyContent: 'center',
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
     borderRadius: CORNER.pill,
     borderWidth: 1,
   },

@@ -1,7 +1,7 @@
-import { Text } from 'react-native';
-
 import { usePalette } from '#context/PaletteContext';
 import { hasUrdu } from '#rules/text';
+
+import MixedText from './MixedText';
 
 const VARIANTS = {
   hero: { size: 32, weight: 'heavy' },
@@ -24,7 +24,13 @@ function typeface(variant, text) {
   const { size, weight } = VARIANTS[variant];
   if (!hasUrdu(text)) return { fontFamily: LATIN[weight], fontSize: size, lineHeight: size * 1.35 };
   if (variant === 'title') {
-    return { fontFamily: 'Nastaliq', fontSize: 18, lineHeight: 54, paddingHorizontal: 9 };
+    return {
+      fontFamily: 'Nastaliq',
+      fontSize: 18,
+      lineHeight: 54,
+      paddingHorizontal: 9,
+      marginHorizontal: -6,
+    };
   }
   return { fontFamily: NASKH[weight], fontSize: size + 1, lineHeight: (size + 1) * 1.7 };
 }
@@ -34,7 +40,8 @@ export default function AppText({ variant = 'body', tone = 'text', centered, sty
   const palette = usePalette();
   const look = { color: palette[tone], textAlign: centered ? 'center' : 'left' };
   return (
-    <Text
+    <MixedText
+      latinFont={LATIN[VARIANTS[variant].weight]}
       maxFontSizeMultiplier={1.5}
       style={[typeface(variant, String(props.children)), look, style]}
       {...props}

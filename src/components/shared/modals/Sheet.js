@@ -1,4 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CORNER, GAP, TOUCH_TARGET } from '#constants/sizes';
@@ -34,10 +42,13 @@ export default function Sheet({ title, onClose, footer, failure, focusRef, child
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={() => onClose?.()}
+          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose?.())}
           style={[styles.fill, { minHeight: insets.top + GAP.small }]}
         />
-        <View testID="sheet" style={[styles.sheet, { backgroundColor: palette.page }]}>
+        <View
+          testID="sheet"
+          style={[styles.sheet, { backgroundColor: palette.page, borderColor: palette.border }]}
+        >
           <Row style={styles.titleRow}>
             <AppText variant="section" role="heading" numberOfLines={3} style={styles.fill}>
               {title}
@@ -56,7 +67,13 @@ export default function Sheet({ title, onClose, footer, failure, focusRef, child
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  sheet: { flexShrink: 1, borderTopStartRadius: CORNER.sheet, borderTopEndRadius: CORNER.sheet },
+  sheet: {
+    flexShrink: 1,
+    borderWidth: 1,
+    margin: -1,
+    borderTopStartRadius: CORNER.sheet,
+    borderTopEndRadius: CORNER.sheet,
+  },
   titleRow: {
     minHeight: TOUCH_TARGET + GAP.medium,
     paddingVertical: GAP.small,
