@@ -13,5 +13,5 @@ export default async function servePreview() {
     stdio: 'pipe',
   });
   const server = Fastify({ forceCloseConnections: true }).register(serveFiles, { root: FOLDER });
-  return { url: await server.listen({ host: '127.0.0.1' }), close: () => server.close() };
+  return { url: await server.listen({ host: '127.0.0.1', port: 0 }), close: () => server.close() };
 }

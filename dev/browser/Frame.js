@@ -3,9 +3,11 @@ import { create } from 'zustand';
 
 const useDirection = create(() => 'ltr');
 
-// On a phone, text aligned 'left' goes to the start side, and an input has no focus ring.
+// On a phone, text aligned 'left' goes to the start side, a switch keeps its thumb's colour when
+// on, and an input has no focus ring.
 const AS_ON_A_PHONE = `
   html[dir='rtl'] [style*='text-align: left'] { text-align: right !important; }
+  [style*='rgb(0, 150, 136)'] { background-color: white !important; }
   input, textarea { outline: none; }
 `;
 

@@ -89,7 +89,7 @@ async function stocking({ press, tap, type, sample, pickFile, shoot }) {
   await press('common.discard');
   await press('catalog.title');
   await shoot('import');
-  await pickFile('catalog.pick', CATALOG);
+  await pickFile('catalog.pick', CATALOG.replace('Sugar', sample('Sugar')));
   await shoot('import-preview');
   await press('catalog.importCount', { count: 2 });
   await shoot('import-summary');

@@ -1,0 +1,42 @@
+import { dayOf } from '../../src/rules/days.js';
+import { recordFromRow } from '../../src/services/records/read.js';
+import { getReport } from '../../src/services/reports.js';
+
+const ALL_TIME = { from: '1970-01-01', to: '9999-01-01' };
+
+const select = (db, query) => db.read((sql) => sql.all(query));
+
+/** The figures that a phone shows, from its cached sums and its report. */
+export async function readFigures(db) {
+  const stocks = await select(db, 'SELECT * FROM stocks WHERE stock != 0');
+  const khatas = await select(db, 'SELECT * FROM balances WHERE balance != 0 OR oldestUnpaidAt');
+  const bills = await select(db, 'SELECT id FROM bills ORDER BY id');
+  const { sales, collected, creditOnBills, paymentsReceived } = await getReport(db, ALL_TIME);
+
+  return {
+    stocks: Object.fromEntries(stocks.map(({ productId, stock }) => [productId, stock])),
+    khatas: Object.fromEntries(
+      khatas.map(({ customerId, balance, oldestUnpaidAt }) => [
+        customerId,
+        { balance, unpaidSince: oldestUnpaidAt && dayOf(oldestUnpaidAt) },
+      ]),
+    ),
+    billIds: bills.map((bill) => bill.id),
+    sales,
+    collected,
+    creditOnBills,
+    paymentsReceived,
+  };
+}
+
+/** Everything that two copies of one shop must agree on. */
+export async function readWholeShop(db) {
+  return {
+    records: (await select(db, 'SELECT * FROM records ORDER BY id')).map(recordFromRow),
+    products: await select(db, 'SELECT * FROM products ORDER BY id'),
+    customers: await select(db, 'SELECT * FROM customers ORDER BY id'),
+    entries: await select(db, 'SELECT * FROM entries ORDER BY id'),
+    report: await getReport(db, ALL_TIME),
+    figures: await readFigures(db),
+  };
+}
