@@ -10,6 +10,7 @@ const TRANSFORMED = [
   '@sentry/react-native',
   '@shopify/flash-list',
   '@exodus/bytes',
+  'content-disposition',
   'cookie',
   'image-dimensions',
   'jose',
@@ -31,12 +32,6 @@ const onPhone = (platform) => ({
 const inNode = (displayName, folders) => ({
   displayName,
   testMatch: [`<rootDir>/tests/${folders}/**/*.test.js`],
-  transform: {
-    '\\.m?js$': [
-      'babel-jest',
-      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
-    ],
-  },
   transformIgnorePatterns,
 });
 

@@ -28,24 +28,28 @@ export default function connect(connectionString) {
   pool.on('error', leaveToNextQuery);
   pool.on('connect', (client) => client.on('error', leaveToNextQuery));
 
-  const queryOn = (client) => async (statement, values) =>
-    (await client.query(statement, values).catch(rethrow)).rows;
-
-  async function transact(work) {
+  async function onOneConnection(work) {
     const client = await pool.connect().catch(unavailable);
-    const query = queryOn(client);
-    try {
-      await query('BEGIN');
-      const result = await work(query);
-      await query('COMMIT');
-      return result;
-    } catch (error) {
-      await query('ROLLBACK');
-      throw error;
-    } finally {
-      client.release();
-    }
+    const query = async (statement, values) =>
+      (await client.query(statement, values).catch(rethrow)).rows;
+    return work(query).finally(() => client.release());
   }
 
-  return { query: queryOn(pool), transact, close: () => pool.end() };
+  return {
+    query: (statement, values) => onOneConnection((query) => query(statement, values)),
+    transact: (work) => onOneConnection((query) => inTransaction(query, work)),
+    close: () => pool.end(),
+  };
+}
+
+async function inTransaction(query, work) {
+  await query('BEGIN');
+  try {
+    const result = await work(query);
+    await query('COMMIT');
+    return result;
+  } catch (error) {
+    await query('ROLLBACK');
+    throw error;
+  }
 }

@@ -1,0 +1,14 @@
+/** How many calls `work` makes on a SQLite connection. On a phone each one crosses to native code. */
+export default async function countCalls(connection, work) {
+  const methods = { ...connection };
+  let calls = 0;
+  for (const [name, method] of Object.entries(methods)) {
+    connection[name] = (...values) => {
+      calls += 1;
+      return method(...values);
+    };
+  }
+  await work();
+  Object.assign(connection, methods);
+  return calls;
+}

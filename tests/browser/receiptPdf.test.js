@@ -1,0 +1,59 @@
+import { readFileSync } from 'node:fs';
+
+import createWording from '#locales/createWording';
+import slipAsPage from '#rules/slips/asPage';
+import receiptSlip from '#rules/slips/receipt';
+import { getBill } from '#services/bills';
+
+import { PRODUCTS } from '../../dev/demo/samples';
+import launchChromium from '../../dev/launchChromium';
+import { aDebtor, aProduct, openTestShop, rupees, sell } from '../support/shop';
+
+const font = (name) => readFileSync(`assets/fonts/${name}.ttf`, 'base64');
+const FONTS = {
+  MonoRegular: font('RobotoMono_400Regular'),
+  MonoBold: font('RobotoMono_700Bold'),
+  NaskhRegular: font('NotoNaskhArabic_400Regular'),
+  NaskhBold: font('NotoNaskhArabic_700Bold'),
+};
+const CASES = ['en', 'ur'].flatMap((language) =>
+  [58, 80].flatMap((width) => [1, 60].map((lines) => ({ language, width, lines }))),
+);
+
+let browser;
+beforeAll(async () => {
+  browser = await launchChromium();
+});
+afterAll(() => browser?.close());
+
+async function receiptOf(wording, lines) {
+  const db = await openTestShop();
+  const items = [];
+  while (items.length < lines) {
+    const [english, urdu, unit, price] = PRODUCTS[items.length % PRODUCTS.length];
+    const name = wording.isUrdu ? urdu : english;
+    items.push([await aProduct(db, { name, unit, salePrice: rupees(price) }), 2]);
+  }
+  const { id } = await sell(db, items, {
+    customer: await aDebtor(db, 2400),
+    billDiscount: rupees(15),
+  });
+  const shop = { name: wording.isUrdu ? 'مدینہ اسٹور' : 'Madina Store', receiptFooter: '' };
+  return receiptSlip(wording, shop, await getBill(db, id));
+}
+
+// Each PDF is left in build/receipts, to be looked at.
+test.each(CASES)(
+  'a receipt of $lines lines in $language is one page, $width mm wide',
+  async ({ language, width, lines }) => {
+    const wording = createWording(language, 'PKR');
+    const page = await browser.newPage();
+    await page.setContent(slipAsPage(await receiptOf(wording, lines), wording, width, FONTS).html);
+
+    const path = `build/receipts/${language}-${width}-${lines}.pdf`;
+    const pdf = await page.pdf({ preferCSSPageSize: true, path });
+
+    const pageWidths = [...pdf.toString('latin1').matchAll(/MediaBox \[0 0 ([\d.]+)/g)];
+    expect(pageWidths.map(([, points]) => Math.round((points * 25.4) / 72))).toEqual([width]);
+  },
+);

@@ -1,0 +1,147 @@
+import { screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+
+import Refusal from '#rules/Refusal';
+
+import { pickedFile } from '../../dev/standIns/memoryFiles';
+import { fill, isOffered, labelled, openApp, readRow, tap, text, type } from '../support/app';
+import { cartLines } from '../support/counter';
+import { aProduct, openTestShop, rupees, units } from '../support/shop';
+import lastWhatsApp from '../support/whatsApp';
+
+let db, device;
+beforeEach(async () => {
+  db = await openTestShop();
+  await aProduct(db, { name: 'Soap', barcode: '012', costPrice: rupees(150), stock: units(10) });
+  await aProduct(db, { name: 'Tea', stock: units(4) });
+  await aProduct(db, { name: 'Oil', stock: 0 });
+  device = await openApp(db);
+  await tap('Products');
+});
+
+test('Out lists only what has run out', async () => {
+  await tap('Out 1');
+  expect(['Soap', 'Tea', 'Oil'].filter(isOffered)).toEqual(['Oil']);
+});
+
+test('an edit shows in the list', async () => {
+  await tap('Soap');
+  await type('Sale price', '۱۲۰');
+  await tap('Save');
+
+  expect(await readRow('Soap')).toContain('Rs 120');
+});
+
+test.each([
+  ['Name', 'x'.repeat(81), 'Too long. The most is 80 characters.'],
+  ['Sale price', '-5', 'This cannot be less than 0.'],
+  ['Sale price', '', 'Fill this in.'],
+  ['Stock', '1.5', 'Use a whole number. Only kg and litres take decimals.'],
+  ['Barcode (optional)', '012', 'Soap already has this barcode.'],
+])('a bad %s is explained, and stays as it was typed', async (field, typed, message) => {
+  await tap('Add product');
+  await fill({ Name: 'Salt', 'Sale price': '70', [field]: typed });
+  await tap('Save');
+
+  expect(await text(message)).toBeOnTheScreen();
+  expect(await labelled(field)).toHaveDisplayValue(typed);
+});
+
+test('leaving a half-filled form asks first', async () => {
+  await tap('Add product');
+  await type('Name', 'Salt');
+
+  await tap('Back', 'Keep editing');
+
+  expect(await labelled('Name')).toHaveDisplayValue('Salt');
+});
+
+test('a deleted product leaves the list', async () => {
+  await tap('Soap', 'Delete product', 'Delete');
+  expect(['Soap', 'Tea', 'Oil'].filter(isOffered)).toEqual(['Tea', 'Oil']);
+});
+
+test('a stock adjustment needs a reason, and shows it afterwards', async () => {
+  await tap('Soap', 'Adjust stock');
+  await type('Quantity', '2');
+  await tap('Save');
+  expect(await text('Fill this in.')).toBeOnTheScreen();
+
+  await tap('Damaged', 'Save');
+
+  expect(await labelled('In stock: 8 pcs')).toBeOnTheScreen();
+  expect(await labelled(/Damaged: -2$/)).toBeOnTheScreen();
+});
+
+describe('Receive stock', () => {
+  test('10 at 150 and 50 at 162 cost 160', async () => {
+    await tap('Soap', 'Receive stock');
+    await fill({ Quantity: '50', 'Cost per piece': '162' });
+    await tap('Save', 'Back', 'Soap');
+
+    expect(await labelled('In stock: 60 pcs')).toBeOnTheScreen();
+    expect(await labelled('Cost (optional)')).toHaveDisplayValue('160');
+  });
+
+  test('the Low and Out list goes to WhatsApp as an order', async () => {
+    await tap('Low 1', 'Order Low and Out items');
+
+    expect(lastWhatsApp(device)).toEqual({
+      phone: '',
+      text: 'Order from Madina Store:\n• Oil (out)\n• Tea (4 pcs left)',
+    });
+  });
+});
+
+describe('Uncounted stock', () => {
+  test('has no badge and no "sell anyway"', async () => {
+    await tap('Oil', 'Count its stock', 'Save', 'POS', 'Oil');
+
+    expect(await readRow('Oil')).toBe('Oil per piece Rs 100');
+    expect(cartLines()).toHaveLength(1);
+  });
+
+  test('is what an import with no stock column gives', async () => {
+    device.files.pick.mockResolvedValue(pickedFile('name,price\nNaan,25'));
+
+    await tap('Import catalog', 'Choose a file', 'Import 1 product', 'Done');
+
+    expect(await readRow('Naan')).toBe('Naan per piece Rs 25');
+  });
+});
+
+describe('a photo', () => {
+  test.each([[['Gallery']], [['Camera', 'Take photo']]])(
+    'from %j shows in the list',
+    async (buttons) => {
+      await tap('Soap', ...buttons, 'Save');
+
+      const [name] = device.photoFiles.names();
+      expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(device.photoFiles.uriOf(name));
+    },
+  );
+
+  test('is removed with its product', async () => {
+    await tap('Soap', 'Gallery', 'Save', 'Soap', 'Delete product', 'Delete');
+    expect(device.photoFiles.names()).toEqual([]);
+  });
+
+  test('stays empty, with an explanation, when the camera is not allowed', async () => {
+    device.camera.askToAllow.mockResolvedValue(false);
+
+    await tap('Soap', 'Camera');
+    expect(await text('The camera is not allowed')).toBeOnTheScreen();
+    await tap('Go on without a photo');
+
+    expect(isOffered('Remove photo')).toBe(false);
+  });
+
+  test('stays empty, with an explanation, when the gallery refuses', async () => {
+    device.pictures.pickFromGallery.mockRejectedValue(new Refusal('camera.galleryRefused'));
+
+    await tap('Soap', 'Gallery');
+
+    expect(await text(/That photo could not be opened/)).toBeOnTheScreen();
+    expect(isOffered('Remove photo')).toBe(false);
+  });
+});

@@ -1,0 +1,81 @@
+import fc from 'fast-check';
+
+import { lineGross, priceBill, priceLine } from '#rules/bill';
+import { lineForAmount } from '#rules/haggling';
+import { sumOf } from '#rules/numbers';
+import { previewReturn, settleTakeBacks } from '#rules/takeBacks';
+
+import seeded from '../support/seeded';
+
+const amounts = fc.integer({ min: 1, max: 1_000_000 });
+const percent = fc.integer({ min: 0, max: 100 });
+const partOf = (whole, share) => Math.floor((whole * share) / 100);
+
+const lines = fc
+  .record({
+    unitPrice: amounts,
+    costSnapshot: fc.option(amounts),
+    qty: fc.integer({ min: 1, max: 50_000 }),
+    off: percent,
+  })
+  .map((line) => ({ ...line, unit: 'kg', lineDiscount: partOf(lineGross(line), line.off) }));
+
+const bills = fc
+  .tuple(fc.array(lines, { minLength: 1, maxLength: 8 }), percent, percent)
+  .map(([cartLines, off, onCredit]) => {
+    const { subtotal } = priceBill({ lines: cartLines, billDiscount: 0 });
+    const bill = priceBill({ lines: cartLines, billDiscount: partOf(subtotal, off) });
+    return { ...bill, creditAmount: partOf(bill.total, onCredit) };
+  });
+
+const holds = (...parts) => fc.assert(fc.property(...parts), seeded());
+const returnOf = (bill, share, id) => ({
+  id,
+  quantities: bill.lines.map((line) => partOf(line.qty, share)),
+});
+
+test('a line is its price times its quantity, rounded half up, less its discount', () => {
+  holds(lines, (line) => {
+    const gross = Math.floor((line.unitPrice * line.qty + 500) / 1000);
+    expect(priceLine(line).lineTotal).toBe(gross - line.lineDiscount);
+  });
+});
+
+test('a total is the sum of the lines less the bill discount, and never negative', () => {
+  holds(bills, (bill) => {
+    expect(bill.total).toBe(sumOf(bill.lines, (line) => line.lineTotal) - bill.billDiscount);
+    expect(bill.total).toBeGreaterThanOrEqual(0);
+  });
+});
+
+test('a sale by amount bills exactly that amount, on the least quantity that covers it', () => {
+  holds(fc.integer({ min: 100, max: 1_000_000 }), amounts, (unitPrice, amount) => {
+    const line = lineForAmount({ unit: 'kg', unitPrice }, amount);
+    expect(priceLine(line).lineTotal).toBe(amount);
+    expect(unitPrice * (line.qty - 1)).toBeLessThan(amount * 1000);
+  });
+});
+
+test("any returns and then a void give back exactly the bill's total, credit and profit", () => {
+  holds(bills, fc.array(percent, { maxLength: 4 }), (bill, shares) => {
+    const returns = shares.map((share, id) => returnOf(bill, share, id));
+    const { takeBacks } = settleTakeBacks(bill, returns, { id: 'void' });
+
+    expect(sumOf(takeBacks, (one) => one.amount)).toBe(bill.total);
+    expect(sumOf(takeBacks, (one) => one.creditBack)).toBe(bill.creditAmount);
+    expect(sumOf(takeBacks, (one) => one.profit)).toBe(bill.profit);
+  });
+});
+
+test("a return's preview is what it then gives back", () => {
+  holds(bills, percent, percent, (bill, firstShare, secondShare) => {
+    const [first, second] = [returnOf(bill, firstShare, 1), returnOf(bill, secondShare, 2)];
+    const { amount, creditBack } = settleTakeBacks(bill, [first, second]).takeBacks[1];
+
+    const preview = previewReturn(
+      { ...bill, ...settleTakeBacks(bill, [first]) },
+      second.quantities,
+    );
+    expect(preview).toMatchObject({ amount, creditBack });
+  });
+});

@@ -1,0 +1,35 @@
+import { axisTicks, chartPeriods, shortAmount } from '#rules/chart';
+
+import { rupees } from '../support/shop';
+
+test('a day with no sales keeps its place in the chart', () => {
+  const takings = [{ day: '2027-01-03', sales: 500, profit: 50 }];
+
+  const periods = chartPeriods({ from: '2027-01-01', to: '2027-01-03', takings });
+
+  expect(periods.map((period) => period.sales)).toEqual([0, 0, 500]);
+});
+
+test('a year is drawn by month', () => {
+  const takings = [
+    { day: '2026-02-01', sales: 500, profit: 50 },
+    { day: '2026-02-28', sales: 200, profit: -70 },
+  ];
+
+  const periods = chartPeriods({ from: '2026-01-01', to: '2026-12-31', takings });
+
+  expect(periods).toHaveLength(12);
+  expect(periods[1]).toEqual({ name: '2026-02', sales: 700, profit: -20 });
+});
+
+test.each([
+  [[8450], ['0', '5k', '10k']],
+  [
+    [-300, 900],
+    ['-500', '0', '500', '1k'],
+  ],
+  [[-40], ['-40', '-20', '0']],
+  [[0], ['0', '1']],
+])('the axis for %j is %j', (amounts, labels) => {
+  expect(axisTicks(amounts.map(rupees)).map(shortAmount)).toEqual(labels);
+});

@@ -1,0 +1,63 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
+import createWording from '#locales/createWording';
+import en from '#locales/en/index';
+import ur from '#locales/ur/index';
+import { hasUrdu } from '#rules/text';
+
+function textsOf(locale) {
+  const entries = Object.entries(locale).flatMap(([group, texts]) =>
+    Object.entries(texts).map(([name, text]) => [`${group}.${name}`, text]),
+  );
+  return Object.fromEntries(entries);
+}
+
+const english = textsOf(en);
+const urdu = textsOf(ur);
+const keys = Object.keys(english).map((key) => key.replace(/_(one|other)$/, ''));
+const source = readdirSync('src', { recursive: true })
+  .filter((path) => path.endsWith('.js'))
+  .map((path) => readFileSync(`src/${path}`, 'utf8'))
+  .join('\n');
+
+test('both languages have the same texts', () => {
+  expect(Object.keys(urdu).sort()).toEqual(Object.keys(english).sort());
+});
+
+test('both languages fill in the same values', () => {
+  const blanksIn = (text) => String(text.match(/{{\w+}}/g)?.sort());
+  expect(
+    Object.keys(english).filter((key) => blanksIn(english[key]) !== blanksIn(urdu[key])),
+  ).toEqual([]);
+});
+
+test('no Urdu text is left in English', () => {
+  const hasWords = (text) => /[a-z]/.test(text.replace(/{{\w+}}/g, ''));
+  expect(Object.values(urdu).filter((text) => hasWords(text) && !hasUrdu(text))).toEqual([]);
+});
+
+test('every text that the code names exists', () => {
+  const named = source.match(new RegExp(`(?<=')(${Object.keys(en).join('|')})\\.\\w+(?=')`, 'g'));
+  expect(named.filter((key) => !keys.includes(key))).toEqual([]);
+});
+
+test('every text is used', () => {
+  const isUsed = (key) =>
+    source.includes(`'${key}'`) || source.includes(`\`${key.split('.')[0]}.$`);
+  expect(keys.filter((key) => !isUsed(key))).toEqual([]);
+});
+
+test('a negative amount keeps its direction among Urdu words', () => {
+  expect(createWording('ur', 'PKR').amount(-50_000)).toBe('\u200E-500\u200E');
+});
+
+test('a name that looks like a template stays text', () => {
+  const name = '{{amount}} $t(common.back) $&';
+  const text = createWording('en', 'PKR').t('khata.reminder', {
+    name,
+    shop: 'Madina',
+    amount: 'Rs 5',
+  });
+
+  expect(text).toContain(`${name}. Your balance at Madina is Rs 5.`);
+});

@@ -1,0 +1,112 @@
+import { billNumber } from '#rules/bill';
+import { listBills } from '#services/billLists';
+import { getPhoneState } from '#services/phoneState';
+import { listProducts } from '#services/productLists';
+import { getAccount } from '#services/sync/account';
+
+import { connectPhone } from '../../dev/simulation/connectPhone';
+import { OTHER_OWNER, OWNER, syncAll, syncStateOf, twoPhones } from '../support/phones';
+import { aProduct, countRows, openTestShop, sell, sellFor, stockOf, units } from '../support/shop';
+
+let server, store, first, second, soap;
+beforeEach(async () => {
+  ({ server, store, first, second, soap } = await twoPhones());
+});
+
+const aGuest = async (options) => connectPhone(await openTestShop(options), server);
+const productsInCloud = async (signIn) =>
+  (await store.describeShop(signIn.shop.id)).counts.products;
+
+test('two guests with an A-0001 each keep both as printed, and new bills differ by letter', async () => {
+  const guests = [await aGuest(), await aGuest()];
+  for (const guest of guests) await sellFor(guest.db, 10);
+
+  for (const guest of guests) {
+    await guest.signIn(OTHER_OWNER, 'merge');
+    await sellFor(guest.db, 20);
+  }
+  await syncAll(...guests);
+
+  const numbers = (await listBills(guests[0].db, {})).map(billNumber).sort();
+  expect(numbers).toEqual(['A-0001', 'A-0001', 'A-0002', 'B-0001']);
+});
+
+test('a merge across currencies is refused with the reason, and leaves a guest', async () => {
+  const guest = await aGuest({ currency: 'AED' });
+
+  await expect(guest.signIn(OWNER, 'merge')).rejects.toMatchObject({
+    reason: 'sync.otherCurrency',
+    values: { ours: 'AED', theirs: 'PKR' },
+  });
+  expect(await getAccount(guest.db)).toEqual({ email: null });
+});
+
+test("keep cloud replaces the phone's shop", async () => {
+  const guest = await aGuest();
+  await aProduct(guest.db, { name: 'Only here' });
+
+  await guest.signIn(OWNER, 'keepCloud');
+  await guest.sync.run();
+
+  expect(await listProducts(guest.db, {})).toMatchObject([{ id: soap.id, stock: units(10) }]);
+});
+
+test('what is sold while signed out is sent on signing in again, under the same letter', async () => {
+  await second.sync.signOut();
+  await sell(second.db, [[soap, 3]]);
+
+  await second.signIn(OWNER);
+  await syncAll(second, first);
+
+  expect(await stockOf(first.db, soap)).toBe(units(7));
+  expect((await getPhoneState(second.db)).billLetter).toBe('B');
+});
+
+test('after the cloud is deleted, a second phone keeps its data and uploads nothing unasked', async () => {
+  await first.sync.deleteCloud();
+  await second.sync.run();
+  expect(syncStateOf(second).error.reason).toBe('sync.signInAgain');
+
+  const signIn = await second.sync.beginSignIn(OWNER);
+  await second.sync.run();
+
+  expect(signIn.option).toBeNull();
+  expect(await productsInCloud(signIn)).toBe(0);
+  expect(await stockOf(second.db, soap)).toBe(units(10));
+});
+
+test('signing in as another account uploads nothing unasked', async () => {
+  await first.sync.signOut();
+
+  const signIn = await first.sync.beginSignIn(OTHER_OWNER);
+  await first.sync.run();
+
+  expect(signIn.option).toBeNull();
+  expect(await productsInCloud(signIn)).toBe(0);
+});
+
+test('a reply meant for an earlier attach is dropped', async () => {
+  await aProduct(first.db, { name: 'Tea' });
+  await first.sync.run();
+  second.network = async (send) => {
+    const reply = await send();
+    second.network = (sendNext) => sendNext();
+    await second.signIn(OTHER_OWNER, 'keepCloud');
+    return reply;
+  };
+
+  await second.sync.run();
+
+  expect(await countRows(second.db, 'products')).toBe(0);
+});
+
+test("a phone cloned from another's system backup takes a new letter and keeps its unsent bills", async () => {
+  await sell(second.db, [[soap, 3]]);
+  const clone = connectPhone(second.db, server);
+
+  await clone.signIn(OWNER);
+  await syncAll(clone, first);
+
+  expect((await getPhoneState(clone.db)).billLetter).toBe('C');
+  expect(await stockOf(first.db, soap)).toBe(units(7));
+});

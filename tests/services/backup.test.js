@@ -1,0 +1,145 @@
+import { readFileSync } from 'node:fs';
+
+import fc from 'fast-check';
+
+import { billNumber } from '#rules/bill';
+import { erasePhone } from '#services/erase';
+import { setProductPhoto } from '#services/photos';
+import { getProduct } from '#services/productLookup';
+import { editProduct } from '#services/products';
+
+import { readWholeShop } from '../../dev/simulation/readFigures';
+import createMemoryFiles from '../../dev/standIns/memoryFiles';
+import { createPhotoFiles } from '../../dev/standIns/smallParts';
+import { backupOf, restore } from '../support/backup';
+import busyShop from '../support/busyShop';
+import { importList, listOf } from '../support/catalog';
+import jpegOf from '../support/jpeg';
+import scratchPath from '../support/scratchPath';
+import seeded from '../support/seeded';
+import {
+  aCustomer,
+  aProduct,
+  countRows,
+  openEmptyDatabase,
+  openTestShop,
+  rupees,
+  sellFor,
+} from '../support/shop';
+
+const erase = (db) =>
+  erasePhone(db, { photoFiles: createPhotoFiles(), files: createMemoryFiles() });
+
+test('backup, wipe and restore give the same products, balances and reports', () => {
+  async function roundTrips(seed) {
+    const { db } = await busyShop(seed);
+    const before = await readWholeShop(db);
+    const backup = await backupOf(db);
+
+    await erase(db);
+    await restore(db, backup);
+
+    expect(await readWholeShop(db)).toEqual(before);
+  }
+  return fc.assert(fc.asyncProperty(fc.noShrink(fc.nat()), roundTrips), seeded(20));
+});
+
+test('a backup of many pages comes back whole', async () => {
+  const [db, newPhone] = [await openTestShop(), await openEmptyDatabase()];
+  await importList(db, listOf(2000).replaceAll('Item', 'چیز'));
+
+  await restore(newPhone, await backupOf(db));
+
+  expect(await readWholeShop(newPhone)).toEqual(await readWholeShop(db));
+});
+
+test('a photo longer than a page comes back byte for byte', async () => {
+  const [db, newPhone] = [await openTestShop(), await openEmptyDatabase()];
+  const [oldFiles, newFiles] = [createPhotoFiles(), createPhotoFiles()];
+  const jpeg = Buffer.alloc(400_000, jpegOf(800, 600));
+  const { id } = await aProduct(db);
+  await setProductPhoto(db, oldFiles, id, jpeg);
+
+  await restore(newPhone, await backupOf(db, oldFiles), newFiles);
+
+  const { photoFileName } = await getProduct(newPhone, id);
+  expect(jpeg.equals(await newFiles.read(photoFileName))).toBe(true);
+});
+
+test('bill numbers carry on after a restore', async () => {
+  const [db, newPhone] = [await openTestShop(), await openEmptyDatabase()];
+  await sellFor(db, 10);
+
+  await restore(newPhone, await backupOf(db));
+
+  expect(billNumber(await sellFor(newPhone, 10))).toBe('A-0002');
+});
+
+test('an old backup adds what is missing and overwrites nothing newer', async () => {
+  const [db, otherPhone] = [await openTestShop(), await openEmptyDatabase()];
+  const soap = await aProduct(db);
+  await restore(otherPhone, await backupOf(db));
+  await aCustomer(db);
+  await editProduct(otherPhone, soap.id, { salePrice: rupees(120) });
+
+  await restore(otherPhone, await backupOf(db));
+
+  expect(await countRows(otherPhone, 'customers')).toBe(1);
+  expect((await getProduct(otherPhone, soap.id)).salePrice).toBe(rupees(120));
+});
+
+test('a backup that was saved again on Windows still restores', async () => {
+  const backup = await backupOf(await openTestShop());
+
+  expect(await restore(await openEmptyDatabase(), `\uFEFF${backup.replaceAll('\n', '\r\n')}`)).toBe(
+    1,
+  );
+});
+
+test.each([
+  ['is cut off in a line', (text) => text.slice(0, -60), 'damaged'],
+  ['is cut off after a line', (text) => text.replace(/.*\n$/, ''), 'damaged'],
+  ['has lost a line', (text) => text.replace(/.*"kind":"movement".*\n/, ''), 'damaged'],
+  [
+    'has a bill that does not add up',
+    (text) => text.replace('"total":1000', '"total":100'),
+    'damaged',
+  ],
+  ['is some other file', () => 'name,price\nTea,5', 'notABackup'],
+  ['is empty', () => '', 'notABackup'],
+  ['is from a newer version', (text) => text.replace('"version":1', '"version":2'), 'newer'],
+  ['is in another currency', (text) => text.replaceAll('PKR', 'AED'), 'otherCurrency'],
+])('a backup that %s is refused and changes nothing', async (trait, spoil, reason) => {
+  const [source, db] = [await openTestShop(), await openTestShop()];
+  await sellFor(source, 10);
+  const before = await readWholeShop(db);
+
+  await expect(restore(db, spoil(await backupOf(source)))).rejects.toThrow(reason);
+
+  expect(await readWholeShop(db)).toEqual(before);
+});
+
+describe('wiping the phone', () => {
+  test('empties every table', async () => {
+    const { db } = await busyShop(1);
+    const tables = await db.read((sql) =>
+      sql.all("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'"),
+    );
+
+    await erase(db);
+
+    for (const { name } of tables) expect([name, await countRows(db, name)]).toEqual([name, 0]);
+  });
+
+  test("leaves no customer's name in the database's files", async () => {
+    const path = scratchPath('shop.db');
+    const db = await openTestShop({ path });
+    await aCustomer(db, { name: 'Nasreen' });
+
+    await erase(db);
+
+    expect(readFileSync(path, 'latin1') + readFileSync(`${path}-wal`, 'latin1')).not.toContain(
+      'Nasreen',
+    );
+  });
+});

@@ -1,0 +1,119 @@
+import { listBills } from '#services/billLists';
+import { returnItems, voidBill } from '#services/bills';
+import { giveUdhaar, receivePayment, reverseEntry } from '#services/ledger';
+import newId from '#services/newId';
+
+import {
+  aCustomer,
+  aDebtor,
+  aProduct,
+  DAY_MS,
+  daysAgo,
+  openTestShop,
+  reportFor,
+  rupees,
+  sell,
+  sellFor,
+  units,
+} from '../support/shop';
+
+let db;
+beforeEach(async () => {
+  db = await openTestShop();
+});
+
+async function yesterday(work) {
+  db.clockError = -DAY_MS;
+  const result = await work();
+  db.clockError = 0;
+  return result;
+}
+
+test('a sale of 200 with 500 handed over collects 200', async () => {
+  await sellFor(db, 200, { cash: rupees(500) });
+  expect((await reportFor(db)).collected.cash).toBe(rupees(200));
+});
+
+test('21:00 UTC on 7 January is 8 January in Karachi', async () => {
+  db.clockError = Date.UTC(2027, 0, 7, 21) - Date.now();
+
+  await sellFor(db, 200);
+
+  expect((await reportFor(db, '2027-01-07')).billCount).toBe(0);
+  expect((await reportFor(db, '2027-01-08')).billCount).toBe(1);
+});
+
+test("a bill voided today drops out of yesterday's figures", async () => {
+  const bill = await yesterday(() => sellFor(db, 200));
+
+  await voidBill(db, bill.id);
+
+  expect(await reportFor(db, daysAgo(1))).toMatchObject({ sales: 0, billCount: 0, topItems: [] });
+  expect((await reportFor(db)).sales).toBe(0);
+});
+
+test("a payment reversed today drops out of yesterday's figures", async () => {
+  const payment = { id: newId(), customerId: (await aCustomer(db)).id, amount: rupees(50) };
+  await yesterday(() => receivePayment(db, payment));
+
+  await reverseEntry(db, payment.id);
+
+  expect((await reportFor(db, daysAgo(1))).paymentsReceived).toBe(0);
+  expect((await reportFor(db)).creditWithoutBill).toBe(0);
+});
+
+test('a return counts on the day of the return', async () => {
+  const bill = await yesterday(() => sellFor(db, 200));
+
+  await returnItems(db, { billId: bill.id, quantities: [units(1)] });
+
+  expect((await reportFor(db, daysAgo(1))).sales).toBe(rupees(200));
+  expect((await reportFor(db)).sales).toBe(rupees(-200));
+});
+
+test('payments received stand apart from sales', async () => {
+  await receivePayment(db, { customerId: (await aCustomer(db)).id, amount: rupees(50) });
+
+  expect(await reportFor(db)).toMatchObject({
+    sales: 0,
+    collected: { cash: 0 },
+    paymentsReceived: rupees(50),
+  });
+});
+
+test('an opening balance is neither a sale nor credit given', async () => {
+  await aDebtor(db, 500);
+  expect(await reportFor(db)).toMatchObject({ sales: 0, creditOnBills: 0, creditWithoutBill: 0 });
+});
+
+test('udhaar without a bill is a figure of its own', async () => {
+  await giveUdhaar(db, { customerId: (await aCustomer(db)).id, amount: rupees(70) });
+
+  expect(await reportFor(db)).toMatchObject({
+    sales: 0,
+    creditOnBills: 0,
+    creditWithoutBill: rupees(70),
+  });
+});
+
+test('top items rank by revenue, not by quantity', async () => {
+  const salt = await aProduct(db, { name: 'Salt', salePrice: rupees(10) });
+  const oil = await aProduct(db, { name: 'Oil', salePrice: rupees(560) });
+
+  await sell(db, [
+    [salt, 9],
+    [oil, 1],
+  ]);
+
+  expect((await reportFor(db)).topItems.map((item) => item.name)).toEqual(['Oil', 'Salt']);
+});
+
+test.each(['A-0002', 'a2', '۲', 'akram'])(
+  'searching past bills for %s finds the second',
+  async (query) => {
+    await sellFor(db, 10);
+    await sellFor(db, 20, { customer: await aCustomer(db) });
+
+    expect(await listBills(db, { query })).toMatchObject([{ sequence: 2 }]);
+  },
+);

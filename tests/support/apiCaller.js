@@ -1,0 +1,30 @@
+import { randomUUID } from 'node:crypto';
+
+export const newLogin = () => `${randomUUID()}@example.test`;
+
+/** A signed-in and attached caller that speaks to the routes directly, with no phone behind it. */
+export async function attachCaller(server, idToken = newLogin()) {
+  const signIn = (
+    await server.inject({ method: 'POST', url: '/auth/google', payload: { idToken } })
+  ).json();
+  const headers = { authorization: `Bearer ${signIn.accessToken}` };
+  const call = (method, url, payload) => server.inject({ method, url, payload, headers });
+  const attachment = (await call('POST', '/sync/attach', { option: 'merge' })).json();
+  const { deviceId } = attachment;
+
+  return {
+    ...signIn,
+    ...attachment,
+    headers,
+    call,
+    push: async (...changes) =>
+      (await call('POST', '/sync/push', { deviceId, heard: 0, changes })).json(),
+    pull: async (since = 0) =>
+      (await call('GET', `/sync/pull?since=${since}&heard=0&deviceId=${deviceId}`)).json(),
+    upload(bytes) {
+      const form = new FormData();
+      form.append('photo', new Blob([bytes], { type: 'image/jpeg' }));
+      return call('POST', '/media', form);
+    },
+  };
+}
