@@ -58,6 +58,7 @@ export default function useCounterSearch({ onBarcode, isCovered }) {
   const field = {
     ref: input,
     submitBehavior: 'submit',
+    blurOnSubmit: false,
     showSoftInputOnFocus: isTyping,
     onPress: () => setIsTyping(true),
     onChangeText,
