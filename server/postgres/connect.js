@@ -9,6 +9,13 @@ const PASSING = /^(08|53|57)/;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+// PostgreSQL plans a named statement once for each connection, instead of at every call.
+const statementNames = new Map();
+function nameOf(text) {
+  if (!statementNames.has(text)) statementNames.set(text, `statement ${statementNames.size}`);
+  return statementNames.get(text);
+}
+
 function unavailable(cause) {
   throw new HttpError(503, 'The database is not available', { cause });
 }
@@ -30,8 +37,8 @@ export default function connect(connectionString) {
 
   async function onOneConnection(work) {
     const client = await pool.connect().catch(unavailable);
-    const query = async (statement, values) =>
-      (await client.query(statement, values).catch(rethrow)).rows;
+    const query = async (text, values) =>
+      (await client.query({ name: nameOf(text), text, values }).catch(rethrow)).rows;
     return work(query).finally(() => client.release());
   }
 

@@ -1,7 +1,4 @@
-// Named, so that each connection plans it once.
-const SAVE = {
-  name: 'save',
-  text: `
+const SAVE = `
     WITH saved_records AS (
       INSERT INTO records (shop_id, id, kind, number, origin, record)
       SELECT $1, (record ->> 'id')::uuid, record ->> 'kind', number, origin, record
@@ -14,8 +11,7 @@ const SAVE = {
       INSERT INTO devices (shop_id, id, told) VALUES ($1, $2, $3)
       ON CONFLICT (shop_id, id) DO UPDATE SET told = $3
     )
-    UPDATE shops SET latest = $3, clock = $4 WHERE id = $1`,
-};
+    UPDATE shops SET latest = $3, clock = $4 WHERE id = $1`;
 
 /** Locks a shop until the transaction ends, and gives its reads and writes; null if it is gone. */
 export default async function lockShop(query, id) {
@@ -63,6 +59,6 @@ export default async function lockShop(query, id) {
 
     /** A row with an origin is append-only, and leaves a stored copy as it is. */
     save: ({ deviceId, latest, clock, rows = [], editIds = [] }) =>
-      query({ ...SAVE }, [id, deviceId, latest, clock, JSON.stringify(rows), editIds]),
+      query(SAVE, [id, deviceId, latest, clock, JSON.stringify(rows), editIds]),
   };
 }

@@ -23,9 +23,7 @@ export function movementsOf(bill) {
       revenue: -line.amount,
     })),
   );
-  return [...sold, ...takenBack]
-    .filter((movement) => movement.productId)
-    .map((movement, position) => ({ ...movement, billId: bill.id, position }));
+  return [...sold, ...takenBack].filter((movement) => movement.productId);
 }
 
 /** Each entry takes the id of the bill, return or void that caused it. */

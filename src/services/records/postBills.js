@@ -21,7 +21,7 @@ export async function postBills(sql, billRecords, takeBackRecords) {
     bills.filter((bill) => bill.takeBacks.length > 0),
   );
   await insertBills(sql, bills);
-  await insertMovements(sql, bills.flatMap(movementsOf));
+  await insertMovements(sql, bills);
   await insertEntries(sql, entries);
   await insertRefunds(sql, bills.flatMap(refundsOf));
   return entries;
@@ -53,12 +53,17 @@ function insertBills(sql, bills) {
   );
 }
 
-function insertMovements(sql, movements) {
+// These are most of a download's rows, and SQLite reads them faster as arrays than by name.
+function insertMovements(sql, bills) {
+  const rowsOf = (bill) =>
+    movementsOf(bill).map(({ day, productId, reason, delta, revenue }, position) => {
+      return [day, bill.id, position, productId, reason, delta, revenue];
+    });
   return sql.runFor(
-    movements,
+    bills.flatMap(rowsOf),
     `INSERT INTO billMovements (day, billId, position, productId, reason, delta, revenue)
-     SELECT value ->> 'day', value ->> 'billId', value ->> 'position', value ->> 'productId',
-       value ->> 'reason', value ->> 'delta', value ->> 'revenue'
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6
      FROM json_each(?) WHERE true
      ON CONFLICT DO NOTHING`,
   );
