@@ -9,16 +9,30 @@ import HttpError from './HttpError.js';
 
 // The three steps of sync, each on a locked shop. `serverTime` never runs backwards for a shop.
 
-export async function attach(shop, { option, currency }, serverTime) {
-  const cloudCurrency = (await shop.readRecords([SHOP_ID])).get(SHOP_ID)?.fields.currency;
+export async function attach(shop, { option, currency, previous }, serverTime) {
+  const settings = (await shop.readRecords([SHOP_ID])).get(SHOP_ID);
+  const cloudCurrency = settings?.fields.currency ?? shop.firstCurrency;
   if (option === 'merge' && currency && cloudCurrency && currency !== cloudCurrency) {
     throw new HttpError(422, `The shop in the cloud uses ${cloudCurrency}`);
   }
 
+  const others = (await shop.listDevices()).filter((device) => device.id !== previous?.deviceId);
+  const letter = freeLetter(
+    others.map((device) => device.letter),
+    previous?.billLetter,
+  );
   const deviceId = randomUUID();
+  await shop.addDevice({ deviceId, letter, replacedId: previous?.deviceId, currency });
   await shop.save({ deviceId, latest: shop.latest, clock: serverTime });
-  const letter = billLetter(await shop.countDevices());
   return { shopId: shop.id, deviceId, billLetter: letter, latest: shop.latest, serverTime };
+}
+
+// A returning phone keeps its letter: a restored server has forgotten which others are in use.
+function freeLetter(taken, wanted) {
+  if (wanted && !taken.includes(wanted)) return wanted;
+  let ordinal = 1;
+  while (taken.includes(billLetter(ordinal))) ordinal += 1;
+  return billLetter(ordinal);
 }
 
 export async function push(shop, { deviceId, heard, changes }, serverTime) {

@@ -15,8 +15,9 @@ function lockedView(shop) {
     id,
     latest: shop.latest,
     clock: shop.clock,
-    toldTo: async (deviceId) => devices.get(deviceId) ?? null,
-    countDevices: async () => devices.size,
+    firstCurrency: shop.firstCurrency,
+    toldTo: async (deviceId) => devices.get(deviceId)?.told ?? null,
+    listDevices: async () => [...devices.values()],
     readRecords: async (ids) =>
       new Map(ids.filter((key) => rows.has(key)).map((key) => [key, rows.get(key).record])),
     findEdits: async (ids) => new Set(ids.filter((editId) => edits.has(editId))),
@@ -26,12 +27,18 @@ function lockedView(shop) {
         .sort((a, b) => a.number - b.number)
         .slice(0, limit),
 
+    async addDevice({ deviceId, letter, replacedId, currency }) {
+      devices.delete(replacedId);
+      devices.set(deviceId, { id: deviceId, letter, told: 0 });
+      shop.firstCurrency ??= currency;
+    },
+
     async save({ deviceId, latest, clock, rows: newRows = [], editIds = [] }) {
       for (const row of newRows) {
         if (row.origin === null || !rows.has(row.record.id)) rows.set(row.record.id, row);
       }
       editIds.forEach((editId) => edits.add(editId));
-      devices.set(deviceId, latest);
+      devices.get(deviceId).told = latest;
       Object.assign(shop, { latest, clock });
     },
   };
@@ -73,12 +80,12 @@ export default function createMemoryStore() {
       signIns.find((one) => one.accessHash === accessHash && one.expiresAt > now)?.shopId ?? null,
 
     async describeShop(shopId) {
-      const { rows } = shops.get(shopId);
+      const { rows, firstCurrency = null } = shops.get(shopId);
       const count = (kind) =>
         [...rows.values()].filter(({ record }) => record.kind === kind && !record.fields.deleted)
           .length;
       return {
-        currency: rows.get(SHOP_ID)?.record.fields.currency ?? null,
+        currency: rows.get(SHOP_ID)?.record.fields.currency ?? firstCurrency,
         counts: { products: count('product'), customers: count('customer'), bills: count('bill') },
       };
     },

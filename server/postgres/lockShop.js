@@ -8,16 +8,16 @@ const SAVE = `
     ), saved_edits AS (
       INSERT INTO applied_edits SELECT $1, unnest($6::uuid[]) ON CONFLICT DO NOTHING
     ), saved_device AS (
-      INSERT INTO devices (shop_id, id, told) VALUES ($1, $2, $3)
-      ON CONFLICT (shop_id, id) DO UPDATE SET told = $3
+      UPDATE devices SET told = $3 WHERE shop_id = $1 AND id = $2
     )
     UPDATE shops SET latest = $3, clock = $4 WHERE id = $1`;
 
 /** Locks a shop until the transaction ends, and gives its reads and writes; null if it is gone. */
 export default async function lockShop(query, id) {
-  const [shop] = await query('SELECT latest, clock FROM shops WHERE id = $1 FOR NO KEY UPDATE', [
-    id,
-  ]);
+  const [shop] = await query(
+    'SELECT latest, clock, first_currency AS "firstCurrency" FROM shops WHERE id = $1 FOR NO KEY UPDATE',
+    [id],
+  );
   if (!shop) return null;
 
   async function selectAmong(statement, ids) {
@@ -35,9 +35,15 @@ export default async function lockShop(query, id) {
       return device?.told ?? null;
     },
 
-    async countDevices() {
-      const [{ count }] = await query('SELECT COUNT(*) FROM devices WHERE shop_id = $1', [id]);
-      return count;
+    listDevices: () => query('SELECT id, letter FROM devices WHERE shop_id = $1', [id]),
+
+    async addDevice({ deviceId, letter, replacedId, currency }) {
+      await query('DELETE FROM devices WHERE shop_id = $1 AND id = $2', [id, replacedId]);
+      await query('INSERT INTO devices VALUES ($1, $2, $3)', [id, deviceId, letter]);
+      await query('UPDATE shops SET first_currency = $2 WHERE id = $1', [
+        id,
+        shop.firstCurrency ?? currency,
+      ]);
     },
 
     async readRecords(ids) {

@@ -56,7 +56,11 @@ export default async function openPostgresStore(databaseUrl) {
 
     async describeShop(shopId) {
       const [{ currency, ...counts }] = await query(
-        `SELECT MAX(record #>> '{fields,currency}') FILTER (WHERE kind = 'shop') AS currency,
+        `SELECT
+           COALESCE(
+             MAX(record #>> '{fields,currency}') FILTER (WHERE kind = 'shop'),
+             (SELECT first_currency FROM shops WHERE id = $1)
+           ) AS currency,
            COUNT(*) FILTER (WHERE kind = 'product' AND record @> $2) AS products,
            COUNT(*) FILTER (WHERE kind = 'customer' AND record @> $2) AS customers,
            COUNT(*) FILTER (WHERE kind = 'bill') AS bills

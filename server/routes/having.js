@@ -1,4 +1,8 @@
-/** The JSON schema of an object that has all of these properties. */
-export default function having(properties) {
-  return { type: 'object', required: Object.keys(properties), properties };
+/** The JSON schema of an object with these properties. */
+export default function having(required, optional = {}) {
+  return {
+    type: 'object',
+    required: Object.keys(required),
+    properties: { ...required, ...optional },
+  };
 }

@@ -1,17 +1,27 @@
 import { RECORDS_PER_PAGE } from '#constants/limits';
+import { CURRENCIES } from '#constants/trade';
 
 import HttpError from '../HttpError.js';
 import { attach, pull, push } from '../sync.js';
 import having from './having.js';
 
 const NUMBER = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
-const DEVICE = {
-  deviceId: { type: 'string', pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' },
-  heard: NUMBER,
-};
+const ID = { type: 'string', pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' };
+const LETTER = { type: 'string', pattern: '^[A-Z]{1,6}$' };
+const DEVICE = { deviceId: ID, heard: NUMBER };
 const CHANGES = { type: 'array', maxItems: RECORDS_PER_PAGE, items: { type: 'object' } };
 
-const ATTACH = { schema: { body: having({ option: { enum: ['merge', 'keepCloud'] } }) } };
+const ATTACH = {
+  schema: {
+    body: having(
+      { option: { enum: ['merge', 'keepCloud'] } },
+      {
+        currency: { enum: Object.keys(CURRENCIES) },
+        previous: having({ billLetter: LETTER }, { deviceId: ID }),
+      },
+    ),
+  },
+};
 const PUSH = { schema: { body: having({ ...DEVICE, changes: CHANGES }) } };
 const PULL = { schema: { querystring: having({ ...DEVICE, since: NUMBER }) } };
 

@@ -2,11 +2,22 @@ import { billNumber } from '#rules/bill';
 import { listBills } from '#services/billLists';
 import { getPhoneState } from '#services/phoneState';
 import { listProducts } from '#services/productLists';
+import { editProduct } from '#services/products';
 import { getAccount } from '#services/sync/account';
 
 import { connectPhone } from '../../dev/simulation/connectPhone';
+import { backupOf, restore } from '../support/backup';
 import { OTHER_OWNER, OWNER, syncAll, syncStateOf, twoPhones } from '../support/phones';
-import { aProduct, countRows, openTestShop, sell, sellFor, stockOf, units } from '../support/shop';
+import {
+  aProduct,
+  countRows,
+  DAY_MS,
+  openTestShop,
+  sell,
+  sellFor,
+  stockOf,
+  units,
+} from '../support/shop';
 
 let server, store, first, second, soap;
 beforeEach(async () => {
@@ -109,4 +120,32 @@ test("a phone cloned from another's system backup takes a new letter and keeps i
 
   expect((await getPhoneState(clone.db)).billLetter).toBe('C');
   expect(await stockOf(first.db, soap)).toBe(units(7));
+});
+
+test('phones that a restored server has forgotten keep their letters', async () => {
+  const dump = store.dump();
+  const [third, fourth] = [await aGuest(), await aGuest()];
+  await third.signIn(OWNER);
+  await fourth.signIn(OWNER);
+  store.restore(dump);
+
+  await syncAll(fourth, third);
+
+  expect((await getPhoneState(fourth.db)).billLetter).toBe('D');
+});
+
+test('a backup made under a fast clock undoes no later edit when it is merged', async () => {
+  first.db.clockError = 365 * DAY_MS;
+  await editProduct(first.db, soap.id, { name: 'Older' });
+  const backup = await backupOf(first.db);
+  await first.sync.run();
+  await editProduct(first.db, soap.id, { name: 'Newer' });
+  await first.sync.run();
+  const guest = await aGuest();
+
+  await restore(guest.db, backup);
+  await guest.signIn(OWNER, 'merge');
+  await syncAll(guest, first);
+
+  expect(await listProducts(first.db, {})).toMatchObject([{ name: 'Newer' }]);
 });

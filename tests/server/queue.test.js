@@ -163,6 +163,18 @@ describe('a photo', () => {
     expect((await getAccount(first.db)).waiting).toBe(1);
   });
 
+  test('that replaced another and was never uploaded comes back from a backup', async () => {
+    await setPhoto(first, jpegOf(8, 8));
+    await first.sync.run();
+    pass(1000);
+    await setPhoto(first, jpegOf(9, 9));
+
+    const backup = await backupOf(first.db, first.device.photoFiles);
+    await restore(second.db, backup, second.device.photoFiles);
+
+    expect(await photosOn(second)).toEqual([jpegOf(9, 9)]);
+  });
+
   test('is kept on the other phone for offline use', async () => {
     await setPhoto(first, jpegOf(8, 8));
 

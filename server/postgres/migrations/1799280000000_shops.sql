@@ -5,6 +5,7 @@ CREATE TABLE shops (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   google_subject text NOT NULL UNIQUE,
   email text NOT NULL,
+  first_currency text, -- stands in for the shop's record until the first push
   latest bigint NOT NULL DEFAULT 0, -- the last number given to a record
   clock bigint NOT NULL DEFAULT 0 -- the latest time told to a phone
 );
@@ -20,7 +21,8 @@ CREATE INDEX ON sign_ins (shop_id);
 CREATE TABLE devices (
   shop_id uuid REFERENCES shops ON DELETE CASCADE,
   id uuid,
-  told bigint NOT NULL, -- the highest number this phone has been told of
+  letter text NOT NULL,
+  told bigint NOT NULL DEFAULT 0, -- the highest number this phone has been told of
   PRIMARY KEY (shop_id, id)
 );
 

@@ -1,6 +1,6 @@
 import { fromBase64 } from '@exodus/bytes/base64.js';
 
-import { newerFields, withEdit } from '#rules/records/edits';
+import { fieldDate, newerFields, withEdit } from '#rules/records/edits';
 import Refusal from '#rules/Refusal';
 import { readHeader, readPages } from '#services/backup/readBackup';
 import { readPhoneState, writePhoneState } from '#services/phoneState';
@@ -31,7 +31,7 @@ export async function restoreBackup(db, photoFiles, file, onProgress = () => {})
       let restored = 0;
       await readPages(file, async ({ records, photos }, done) => {
         restored += await restoreRecords(sql, records, db.now() + clockOffset);
-        for (const photo of photos) await restorePhoto(sql, photoFiles, photo);
+        for (const photo of photos) await restorePhoto(sql, photoFiles, photo, createdAt);
         onProgress(done);
       });
       await writePhoneState(sql, { lastBackupAt: lastBackupAt ?? createdAt });
@@ -47,29 +47,33 @@ async function restoreRecords(sql, records, now) {
     sql,
     records.map((record) => record.id),
   );
-  const wanted = records.flatMap((record) => {
-    const ours = stored.get(record.id);
-    if (!ours) return [record];
-    const edit = ours.kind === record.kind && ours.dates && newerFields(ours, trusted(record, now));
-    return edit ? [withEdit(ours, edit)] : [];
-  });
+  const wanted = records
+    .map((record) => trusted(record, now))
+    .flatMap((record) => {
+      const ours = stored.get(record.id);
+      if (!ours) return [record];
+      const edit = ours.kind === record.kind && ours.dates && newerFields(ours, record);
+      return edit ? [withEdit(ours, edit)] : [];
+    });
   await addCheckedRecords(sql, wanted);
   return wanted.length;
 }
 
 // A date in the future came from a wrong clock, and proves nothing about which value is newer.
 function trusted(record, now) {
+  if (!record.dates) return record;
   const dates = Object.entries(record.dates).filter(([, date]) => date <= now);
   return { ...record, dates: Object.fromEntries(dates) };
 }
 
-async function restorePhoto(sql, photoFiles, { productId, remoteUrl, jpeg }) {
-  const isMissing = await sql.get(
-    `SELECT 1 FROM products
-     WHERE id = ? AND photoRemoteUrl IS ? AND id NOT IN (SELECT productId FROM photos)`,
-    [productId, remoteUrl],
-  );
-  if (!isMissing) return;
+async function restorePhoto(sql, photoFiles, { productId, remoteUrl, jpeg }, backedUpAt) {
+  const product = (await readRecords(sql, [productId])).get(productId);
+  if (product?.kind !== 'product') return;
+  const hasChangedSince =
+    product.fields.photoRemoteUrl !== remoteUrl &&
+    fieldDate(product, 'photoRemoteUrl') > backedUpAt;
+  if (hasChangedSince) return;
+  if (await sql.get('SELECT 1 FROM photos WHERE productId = ?', [productId])) return;
   await keepPhoto(sql, photoFiles, {
     productId,
     remoteUrl,

@@ -13,7 +13,8 @@ export async function postBills(sql, billRecords, takeBackRecords) {
     takeBackRecords.map((record) => record.fields.billId),
   );
   billRecords.forEach((record) => touched.set(record.id, record));
-  const bills = await settleBills(sql, [...touched.values()].map(flatten));
+  const records = [...touched.values()].filter((record) => record.kind === 'bill');
+  const bills = await settleBills(sql, records.map(flatten));
   const entries = bills.flatMap(entriesOf);
 
   await unpost(

@@ -1,5 +1,5 @@
 import { eraseShop } from '#services/erase';
-import { writePhoneState } from '#services/phoneState';
+import { getPhoneState, writePhoneState } from '#services/phoneState';
 import { LinkEnded, noteReply, readLinkedState } from '#services/sync/link';
 
 const DEVICE_ID = 'deviceId';
@@ -26,7 +26,8 @@ async function takeAttachment(sql, db, reply) {
 
 /** Joins this phone to an account's shop, merging with it or giving way to it. */
 export async function attach({ db, cloud, device }, { option, currency, accountEmail }) {
-  const reply = await cloud.attach({ option, currency });
+  const { billLetter } = await getPhoneState(db);
+  const reply = await cloud.attach({ option, currency, previous: { billLetter } });
   await device.secrets.write(DEVICE_ID, reply.deviceId);
   await db.write(async (sql) => {
     if (option === 'merge') await queueEverything(sql);
@@ -39,7 +40,9 @@ export async function attach({ db, cloud, device }, { option, currency, accountE
 /** Merges with the same shop again, unasked, when the server no longer knows this phone. */
 export async function attachAfresh(link) {
   const { db, cloud, device } = link;
-  const reply = await cloud.attach({ option: 'merge' });
+  const { billLetter, deviceId } = await getPhoneState(db);
+  const previous = (await isSameDevice(link)) ? { billLetter, deviceId } : undefined;
+  const reply = await cloud.attach({ option: 'merge', previous });
   await db.write(async (sql) => {
     const { cloudShopId } = await readLinkedState(sql, link);
     if (reply.shopId !== cloudShopId) throw new LinkEnded();

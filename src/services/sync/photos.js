@@ -7,10 +7,11 @@ const REFUSED_PHOTO = [400, 413, 415, 422];
 /** Uploads waiting photos. One that the server refuses stays on the phone and holds up no other. */
 export async function uploadPhotos(link) {
   const { db, cloud, device } = link;
+  const readWaiting = () => db.read((sql) => sql.all('SELECT * FROM photos WHERE isUploaded = 0'));
+  if ((await readWaiting()).length === 0) return;
   await sweepPhotos(db, device.photoFiles);
-  const waiting = await db.read((sql) => sql.all('SELECT * FROM photos WHERE isUploaded = 0'));
 
-  for (const photo of waiting) {
+  for (const photo of await readWaiting()) {
     await db.read((sql) => readLinkedState(sql, link));
     try {
       const url = await cloud.uploadPhoto(await device.photoFiles.formPart(photo.fileName));
@@ -39,13 +40,15 @@ const MISSING = `
     AND (productId IS NULL OR remoteUrl != photoRemoteUrl)`;
 const TAKEN_AWAY = `
   DELETE FROM photos
-  WHERE remoteUrl IS NOT NULL AND (SELECT photoRemoteUrl FROM products WHERE id = productId) IS NULL`;
+  WHERE remoteUrl IS NOT NULL
+    AND (SELECT deleted OR photoRemoteUrl IS NULL FROM products WHERE id = productId)`;
 
 /** Makes this phone's photos match those that other phones gave or took away. */
 export async function downloadPhotos(link) {
   const { db, cloud, device } = link;
+  const missing = await db.read((sql) => sql.all(MISSING));
 
-  for (const { id, photoRemoteUrl: remoteUrl } of await db.read((sql) => sql.all(MISSING))) {
+  for (const { id, photoRemoteUrl: remoteUrl } of missing) {
     const jpeg = await cloud.downloadPhoto(remoteUrl).catch(unlessNotUploaded);
     if (!jpeg) continue;
     await db.write(async (sql) => {
@@ -54,8 +57,8 @@ export async function downloadPhotos(link) {
       await keepPhoto(sql, device.photoFiles, { productId: id, jpeg, remoteUrl, isUploaded: true });
     });
   }
-  await db.writeQuietly((sql) => sql.run(TAKEN_AWAY));
-  await sweepPhotos(db, device.photoFiles);
+  const { changes: takenAway } = await db.writeQuietly((sql) => sql.run(TAKEN_AWAY));
+  if (takenAway > 0 || missing.length > 0) await sweepPhotos(db, device.photoFiles);
 }
 
 // A restored server lacks a photo until the phone that holds it has sent it again.
