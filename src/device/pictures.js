@@ -32,7 +32,8 @@ export default {
 
   /** A PNG of a view, as a file uri. iOS answers with a bare path. */
   async captureView(view) {
-    const path = await captureRef(view, { format: 'png' });
+    // By default, iOS draws a view as tall as a long receipt blank.
+    const path = await captureRef(view, { format: 'png', useRenderInContext: true });
     return path.startsWith('/') ? `file://${path}` : path;
   },
 };

@@ -54,6 +54,9 @@ export default function useForm({ initialValues, fields, onSave }) {
     return error && t(error.reason, error.values);
   }
 
+  const fieldsNow = fields(formik.values);
+  const isValid = (name) => fieldsNow[name].isValidSync(formik.values[name]);
+
   const bind = (name, handler) => ({
     value: formik.values[name],
     error: errorOf(name),
@@ -78,10 +81,8 @@ export default function useForm({ initialValues, fields, onSave }) {
     },
 
     /** A field's value so far, or null while its text is not valid. */
-    valueOf(name) {
-      const field = fields(formik.values)[name];
-      return field.isValidSync(formik.values[name]) ? field.cast(formik.values[name]) : null;
-    },
+    valueOf: (name) => (isValid(name) ? fieldsNow[name].cast(formik.values[name]) : null),
+    isValid,
 
     /** Props for a text input, and for any other control. */
     input: (name) => bind(name, 'onChangeText'),

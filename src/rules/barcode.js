@@ -39,9 +39,3 @@ export function looksLikeBarcode(text) {
   const code = productCode(text);
   return /^\d+$/.test(code) || (/^[!-~]+$/.test(code) && /\d{4}/.test(code));
 }
-
-/** The code alone, where a gun fired it behind a search that was left in the box. */
-export function withoutTypedText(text) {
-  const code = productCode(text);
-  return /[a-z\s\u0600-\u06FF](\d{8,14})$/.exec(code)?.[1] ?? code;
-}

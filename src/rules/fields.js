@@ -52,7 +52,9 @@ export function textField(most) {
     .max(most, { reason: 'refusals.tooLong', values: { most } });
 }
 
-export const nameField = textField(MAX_NAME_LENGTH).required({ reason: 'refusals.nameRequired' });
+export const nameField = textField(MAX_NAME_LENGTH)
+  .transform((name) => name.replace(/\s+/g, ' '))
+  .required({ reason: 'refusals.nameRequired' });
 export const noteField = textField(MAX_NOTE_LENGTH);
 
 /** What a form has changed. Saving only that leaves alone what another phone changed meanwhile. */

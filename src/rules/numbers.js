@@ -37,9 +37,13 @@ export function checkAmount(amount) {
   return amount;
 }
 
+export function fitsUnit(qty, unit) {
+  return qty % ONE_UNIT === 0 || LOOSE_UNITS.includes(unit);
+}
+
 export function checkQuantity(qty, unit) {
   if (Math.abs(qty) > MAX_QUANTITY) throw new Refusal('refusals.quantityTooLarge');
-  if (qty % ONE_UNIT !== 0 && !LOOSE_UNITS.includes(unit)) throw new Refusal('refusals.wholeOnly');
+  if (!fitsUnit(qty, unit)) throw new Refusal('refusals.wholeOnly');
   return qty;
 }
 

@@ -1,3 +1,4 @@
+import { fitsUnit } from '#rules/numbers';
 import Refusal from '#rules/Refusal';
 import newId from '#services/newId';
 import { readByBarcode, readProduct } from '#services/productLookup';
@@ -34,11 +35,20 @@ export function addProduct(db, { id = newId(), stock = 0, ...values }) {
   });
 }
 
-export function editProduct(db, id, values) {
+/** Edits a product and returns it. A `stock` is a fresh count, reached by a movement. */
+export function editProduct(db, id, { stock, ...values }) {
   return db.write(async (sql) => {
     await checkBarcodeIsFree(sql, id, values.barcode);
     await editRecords(sql, [{ id, values }], db.now());
-    return readProduct(sql, id);
+
+    const edited = await readProduct(sql, id);
+    const product = { ...edited, stock: stock ?? edited.stock };
+    if (values.unit && product.countsStock && !fitsUnit(product.stock, product.unit)) {
+      throw new Refusal('refusals.unitNeedsWholeStock', { field: 'unit' });
+    }
+    const movement = { productId: id, reason: 'opening', delta: product.stock - edited.stock };
+    if (movement.delta !== 0) await addRecords(sql, [movementRecord(movement, db.now())]);
+    return product;
   });
 }
 

@@ -67,6 +67,7 @@ test('a sale is still there after a reload', async () => {
 });
 
 test('a gun needs no tap first, and leaves the field empty', async () => {
+  await page.locator('input:focus').waitFor();
   await page.keyboard.type(`${BARCODE}\n${BARCODE}\n`);
   await labelled('One less Soap').waitFor();
 

@@ -6,7 +6,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { isOffered, labelled, openApp, returnToApp, tap, text } from '../support/app';
 import { slip } from '../support/counter';
 import withServerProcess from '../support/serverProcess';
-import { aProduct, countRows, openTestShop } from '../support/shop';
+import { aProduct, countRows, openEmptyDatabase, openTestShop } from '../support/shop';
 
 const server = withServerProcess();
 
@@ -51,6 +51,17 @@ test('a server that cannot be reached leaves a guest, and says so', async () => 
 
   expect(await text(/The server cannot be reached/)).toBeOnTheScreen();
   hangingUp.close();
+});
+
+test('a shop cannot be set up while a slow first sign-in is about to empty the phone', async () => {
+  await server.setFaults({ delayMs: 500 });
+  await openApp(await openEmptyDatabase(), { signIn });
+
+  await tap('Sign in with Google');
+  await text('Bringing your shop');
+
+  expect(isOffered('English')).toBe(false);
+  expect(await text(/this account has no shop yet/)).toBeOnTheScreen();
 });
 
 describe('a signed-in phone', () => {

@@ -38,6 +38,13 @@ describe('Sell by amount', () => {
     expect(cartLines()).toEqual(['Sugar Rs 170 / kg 0.25 Rs 42.50']);
   });
 
+  test('250 g does not pass over a mistyped price', async () => {
+    await type('Price on this bill', '12,5');
+    await tap('250 g');
+
+    expect(await text(/The comma is unclear/)).toBeOnTheScreen();
+  });
+
   test('the odd paisa are no longer taken off once the quantity changes', async () => {
     await type('Or by amount', '50');
     await tap('Done', 'One more Sugar');

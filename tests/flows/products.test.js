@@ -83,6 +83,17 @@ describe('Receive stock', () => {
     expect(await labelled('Cost (optional)')).toHaveDisplayValue('160');
   });
 
+  test('the averaged cost can be typed back to what it was', async () => {
+    await tap('Soap', 'Receive stock');
+    await fill({ Quantity: '50', 'Cost per piece': '162' });
+    await tap('Save');
+
+    await type('Cost (optional)', '150');
+    await tap('Save', 'Soap');
+
+    expect(await labelled('Cost (optional)')).toHaveDisplayValue('150');
+  });
+
   test('the Low and Out list goes to WhatsApp as an order', async () => {
     await tap('Low 1', 'Order Low and Out items');
 
@@ -99,6 +110,25 @@ describe('Uncounted stock', () => {
 
     expect(await readRow('Oil')).toBe('Oil per piece Rs 100');
     expect(cartLines()).toHaveLength(1);
+  });
+
+  test('starts from a fresh count when counting is switched on', async () => {
+    await tap(
+      'Oil',
+      'Count its stock',
+      'Save',
+      'POS',
+      'Oil',
+      'Checkout',
+      'Confirm bill',
+      'New bill',
+    );
+
+    await tap('Products', 'Oil', 'Count its stock');
+    await type('Stock', '50');
+    await tap('Save');
+
+    expect(await readRow('Oil')).toContain('50 left');
   });
 
   test('is what an import with no stock column gives', async () => {

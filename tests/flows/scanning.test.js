@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { productRecord } from '#services/products';
 import { addRecords } from '#services/records/write';
@@ -32,11 +32,35 @@ describe('the gun', () => {
     expect(cartLines()).toEqual([TWO_SOAPS]);
   });
 
-  test('is read even behind a search that was left in the box', async () => {
-    fireGun(await labelled('Search or scan'), SOAP, 'green tea');
+  test.each(['tea 250', 'LU'])('is read even behind "%s" left in the box', async (typed) => {
+    const wait = stopClock();
+    await fill({ 'Search or scan': typed });
+    wait(2000);
+
+    fireGun(await labelled('Search or scan'), SOAP, typed);
     await settle();
 
     expect(cartLines()).toEqual([ONE_SOAP]);
+  });
+
+  test('fired into a price with a code short enough to be an amount adds nothing', async () => {
+    stopClock();
+    await tap('Open item');
+
+    await scanWithGun('96385074', 'Price');
+
+    expect(await text(/That looked like a barcode/)).toBeOnTheScreen();
+    expect(cartLines()).toEqual([]);
+  });
+
+  test('has its last scan on the bill even if Checkout is tapped before the lookup ends', async () => {
+    await scanWithGun(SOAP);
+    const [field, checkout] = [await labelled('Search or scan'), await labelled('Checkout')];
+
+    fireGun(field, SOAP);
+    fireEvent.press(checkout);
+
+    expect(await labelled('Cash received')).toHaveDisplayValue('200');
   });
 
   test.each(['', 'sugar'])('opens no form when Enter follows "%s"', async (typed) => {
@@ -121,6 +145,13 @@ describe('the camera', () => {
     expect(device.camera.tick).toHaveBeenCalledTimes(1);
     expect(await labelled('Soap: 1 pcs')).toBeOnTheScreen();
     expect(await labelled('Total: Rs 100')).toBeOnTheScreen();
+  });
+
+  test('says so when it cannot start', async () => {
+    await tap('Scan a barcode');
+    fireEvent(screen.getByTestId('viewfinder'), 'mountError');
+
+    expect(await text('The camera did not start')).toBeOnTheScreen();
   });
 
   test('has a torch', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { lineGross, priceBill, priceLine } from '#rules/bill';
 import { lineForAmount } from '#rules/haggling';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import Refusal from '#rules/Refusal';
 
@@ -97,11 +97,11 @@ test('a name saved in a Windows code page is flagged, not misread', async () => 
 
 test('in a file of decimal commas, 1,200 kg is flagged as unclear', async () => {
   const { products, problems } = await readList(
-    'name;price;unit;stock\nA;1,5;;\nB;2,5;;\nC;9;kg;1,200',
+    'name;price;unit;stock\nA;12,50 Rs;;\nC;9;kg;1,200',
   );
 
   expect(products).toEqual([]);
-  expect(problems[2]).toMatch(/^4: Stock “1,200”/);
+  expect(problems[1]).toMatch(/^3: Stock “1,200”/);
 });
 
 test('line numbers count blank lines and line breaks inside a cell', async () => {

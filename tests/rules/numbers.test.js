@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_AMOUNT } from '#constants/limits';
 import { groupThousands, parseAmount, parseQuantity, plainAmount } from '#rules/numbers';

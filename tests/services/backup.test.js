@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { billNumber } from '#rules/bill';
 import { erasePhone } from '#services/erase';

@@ -1,7 +1,7 @@
 import { setProductPhoto } from '#services/photos';
 import { listProducts } from '#services/productLists';
 import { findByBarcode } from '#services/productLookup';
-import { deleteProduct } from '#services/products';
+import { deleteProduct, editProduct } from '#services/products';
 import { receiveStock } from '#services/stock';
 
 import { createPhotoFiles } from '../../dev/standIns/smallParts';
@@ -70,4 +70,9 @@ test("a replaced photo's file is removed", async () => {
   await setProductPhoto(db, photoFiles, id, jpegOf(20, 20));
 
   expect(await Promise.all(photoFiles.names().map(photoFiles.read))).toEqual([jpegOf(20, 20)]);
+});
+
+test('2.5 kg in stock cannot become 2.5 pieces', async () => {
+  const { id } = await aProduct(db, { unit: 'kg', stock: units(2.5) });
+  await expect(editProduct(db, id, { unit: 'pcs' })).rejects.toThrow('unitNeedsWholeStock');
 });

@@ -12,6 +12,8 @@ export default function SignInSheets({ signIn }) {
   const { progress } = useSyncStatus();
 
   if (signIn.undecided) return <AttachSheet signIn={signIn} />;
-  if (shop || progress === null) return null;
-  return <ProgressSheet title={t('sync.fetchingShop')} done={progress} />;
+  // Anything written while the phone waits to be emptied would be lost, so it is covered.
+  const isWaiting = signIn.isReplacing || (!shop && progress !== null);
+  if (!isWaiting) return null;
+  return <ProgressSheet title={t('sync.fetchingShop')} done={progress ?? 0} />;
 }

@@ -25,17 +25,20 @@ export default function CameraFrame({ title, wayOut, isOn = true, onClose, child
   const { device } = useParts();
   const isAllowed = useCameraPermission();
   const [isLit, setIsLit] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
-  if (isAllowed === false) {
+  if (isAllowed === false || hasFailed) {
     return (
       <Page>
         <Masthead title={title} onBack={onClose} />
         <PageBody>
           <BlankSlate
             icon="camera-outline"
-            title={t('camera.deniedTitle')}
-            message={t('camera.deniedMessage')}
-            action={{ label: t('camera.openSettings'), onPress: device.links.openSettings }}
+            title={t(hasFailed ? 'camera.failedTitle' : 'camera.deniedTitle')}
+            message={t(hasFailed ? 'camera.failedMessage' : 'camera.deniedMessage')}
+            action={
+              !hasFailed && { label: t('camera.openSettings'), onPress: device.links.openSettings }
+            }
           />
         </PageBody>
         <PageFooter>
@@ -55,7 +58,12 @@ export default function CameraFrame({ title, wayOut, isOn = true, onClose, child
   return (
     <View style={[styles.frame, { backgroundColor: palette.ink }]}>
       {isAllowed && isOn && (
-        <device.camera.Viewfinder style={StyleSheet.absoluteFill} enableTorch={isLit} {...camera} />
+        <device.camera.Viewfinder
+          style={StyleSheet.absoluteFill}
+          enableTorch={isLit}
+          onMountError={() => setHasFailed(true)}
+          {...camera}
+        />
       )}
       <Masthead title={title} onBack={onClose} actions={torch} />
       {children}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, QuestionSheet, RowGroup, Sheet } from '#components/shared/index';
+import { ListRow, RowGroup, Sheet } from '#components/shared/index';
 import { useParts } from '#context/PartsContext';
 import { useWording } from '#context/WordingContext';
 import useQuestion from '#hooks/useQuestion';
@@ -38,9 +38,8 @@ export default function CustomerMenu({ customer, onClose }) {
       ? { tone: 'bad', onPress: () => run('remove', remove) }
       : { tone: 'muted', subtitle: t('refusals.balanceNotZero') };
 
-  if (question) return <QuestionSheet question={question} />;
   return (
-    <Sheet title={customer.name} onClose={onClose}>
+    <Sheet question={question} title={customer.name} onClose={onClose}>
       <RowGroup>
         <ListRow tile={{ icon: 'create-outline' }} title={t('khata.edit')} onPress={edit} />
         <ListRow tile={{ icon: 'trash-outline' }} title={t('khata.delete')} {...deletion} />

@@ -6,7 +6,6 @@ import {
   DayField,
   LinkButton,
   MoneyField,
-  QuestionSheet,
   Sheet,
   TextField,
 } from '#components/shared/index';
@@ -28,6 +27,7 @@ export default function EntrySheet({ customer, reason, onClose }) {
 
   return (
     <Sheet
+      question={question}
       title={t(`newEntry.${reason}`)}
       focusRef={input}
       failure={form.failure}
@@ -46,7 +46,6 @@ export default function EntrySheet({ customer, reason, onClose }) {
       {reason === 'payment' && <MethodChips {...form.control('method')} />}
       <TextField label={t('common.note')} {...form.input('note')} />
       <DayField label={t('common.date')} {...form.control('day')} />
-      <QuestionSheet question={question} />
     </Sheet>
   );
 }

@@ -20,7 +20,11 @@ export default function ReturningShop() {
       {isSignedInToNothing && <Notice>{t('onboarding.emptyAccount')}</Notice>}
       <LinkButton tone="onPrimary" label={t('backup.restore')} onPress={backup.restore} />
       {signIn.isOffered && (
-        <LinkButton tone="onPrimary" label={t('account.signIn')} onPress={signIn.start} />
+        <LinkButton
+          tone="onPrimary"
+          label={t(signIn.isBusy ? 'account.signingIn' : 'account.signIn')}
+          onPress={signIn.start}
+        />
       )}
       <BackupSheets backup={backup} />
       <SignInSheets signIn={signIn} />

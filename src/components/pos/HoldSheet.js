@@ -1,4 +1,4 @@
-import { ActionButton, QuestionSheet, Row, Sheet, TextField } from '#components/shared/index';
+import { ActionButton, Row, Sheet, TextField } from '#components/shared/index';
 import { MAX_NAME_LENGTH } from '#constants/limits';
 import { useWording } from '#context/WordingContext';
 import useCart from '#hooks/pos/useCart';
@@ -41,9 +41,14 @@ export default function HoldSheet({ onClose }) {
       <ActionButton grow icon="pause" label={t('pos.holdBill')} onPress={form.save} />
     </Row>
   );
-  if (question) return <QuestionSheet question={question} />;
   return (
-    <Sheet title={t('pos.holdTitle')} failure={form.failure} footer={footer} onClose={onClose}>
+    <Sheet
+      question={question}
+      title={t('pos.holdTitle')}
+      failure={form.failure}
+      footer={footer}
+      onClose={onClose}
+    >
       <TextField
         label={t('pos.holdLabel')}
         placeholder={t('pos.holdLabelExample')}

@@ -9,6 +9,7 @@ export default function useSignIn() {
   const { device, sync, cart } = useParts();
   const { run, running } = useTask();
   const [undecided, setUndecided] = useState(null);
+  const [isReplacing, setIsReplacing] = useState(false);
 
   // A failure shows in the sync banner and in the settings, and the phone stays as it was.
   const step = (work) =>
@@ -16,7 +17,8 @@ export default function useSignIn() {
 
   async function finish(signIn, option) {
     setUndecided(null);
-    await sync.finishSignIn(signIn, option);
+    setIsReplacing(option === 'keepCloud');
+    await sync.finishSignIn(signIn, option).finally(() => setIsReplacing(false));
     if (option === 'keepCloud') await cart.getState().clear();
     sync.run();
   }
@@ -37,6 +39,7 @@ export default function useSignIn() {
     isOffered: Boolean(device.signIn),
     isBusy: running !== null,
     undecided,
+    isReplacing,
     start: () => step(start),
     decide: (option) => step(() => finish(undecided, option)),
     cancel: () => setUndecided(null),

@@ -1,36 +1,18 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { useParts } from '#context/PartsContext';
+import useGunFocus from '#hooks/pos/useGunFocus';
 import useSearchText from '#hooks/useSearchText';
-import { looksLikeBarcode, withoutTypedText } from '#rules/barcode';
 import { createGunText } from '#rules/scanning';
 import { findByBarcode } from '#services/productLookup';
 
-/**
- * The search box at the counter, which is also where a barcode gun types. It holds the focus
- * whenever nothing covers it, and raises the keyboard only when tapped.
- */
+/** The search box at the counter, which is also where a barcode gun types. */
 export default function useCounterSearch({ onBarcode, isCovered }) {
   const { db } = useParts();
   const input = useRef(null);
+  const focus = useGunFocus(input, isCovered);
   const [gunText] = useState(createGunText);
   const [query, search] = useSearchText();
-  const [isTyping, setIsTyping] = useState(false);
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isCovered) return;
-      // The phone decides about the keyboard only at the moment that focus arrives.
-      if (isTyping) input.current.blur();
-      input.current.focus();
-    }, [isCovered, isTyping]),
-  );
-
-  function stopTyping() {
-    if (isTyping) input.current.blur();
-    setIsTyping(false);
-  }
 
   function clear() {
     input.current.clear();
@@ -38,31 +20,37 @@ export default function useCounterSearch({ onBarcode, isCovered }) {
     search.flush();
   }
 
+  function take(text) {
+    gunText.markUsed(text);
+    clear();
+  }
+
   function onChangeText(text) {
-    gunText.noteChange(text);
+    gunText.noteChange(text, Date.now());
     search(gunText.unused(text));
   }
 
+  // A code leaves the box before it is looked up, because the gun's next one may be on its way.
   async function onSubmitEditing({ nativeEvent: { text } }) {
     const entered = gunText.unused(text).trim();
-    stopTyping();
+    const code = gunText.codeIn(text);
+    focus.stopTyping();
     if (entered === '') return;
-    const isCode = looksLikeBarcode(withoutTypedText(entered));
-    if (!isCode && (await findByBarcode(db, entered)).length === 0) return;
+    if (code) take(text);
 
-    gunText.markUsed(text);
-    clear();
-    onBarcode(entered);
+    // What does not look like a code, or not all of it, may still be some product's.
+    const isKnown = code !== entered && (await findByBarcode(db, entered)).length > 0;
+    if (isKnown && !code) take(text);
+    if (isKnown || code) onBarcode(isKnown ? entered : code);
   }
 
   const field = {
+    ...focus.field,
     ref: input,
     submitBehavior: 'submit',
     blurOnSubmit: false,
-    showSoftInputOnFocus: isTyping,
-    onPress: () => setIsTyping(true),
     onChangeText,
     onSubmitEditing,
   };
-  return { query, clear, stopTyping, field };
+  return { query, clear, field };
 }

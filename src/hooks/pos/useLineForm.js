@@ -52,10 +52,12 @@ export default function useLineForm(line, onSave) {
   const shownQuantity = byAmount?.value ? plainQuantity(byAmount.value.qty) : form.typed.qty;
 
   function saveWeight(qty) {
-    onSave(
+    // Saving a form that has a fault only shows the fault.
+    if (!form.isValid('unitPrice') || !form.isValid('discount')) return form.save();
+    return onSave(
       editedLine(line, {
         qty,
-        unitPrice: unitPrice ?? line.unitPrice,
+        unitPrice,
         discount: form.valueOf('discount'),
         isPercent: form.typed.isPercent,
       }),

@@ -6,7 +6,7 @@ import { useParts } from '#context/PartsContext';
 import { useWording } from '#context/WordingContext';
 import useQuestion from '#hooks/useQuestion';
 import useToast from '#hooks/useToast';
-import { withoutTypedText } from '#rules/barcode';
+import { productCode } from '#rules/barcode';
 import {
   addProductLine,
   findLine,
@@ -59,16 +59,15 @@ export default function useSelling() {
       if (line) await change(stepLine(line, steps));
     }
 
-    async function scan(text) {
-      const barcode = withoutTypedText(text);
-      const exact = await findByBarcode(db, text);
-      const products = exact.length > 0 ? exact : await findByBarcode(db, barcode);
+    async function scan(code) {
+      const products = await findByBarcode(db, code);
       if (products.length === 1) await add(products[0]);
       else if (products.length > 1) setTwins(products);
-      else navigation.navigate('ProductForm', { barcode, isForCart: true });
+      else navigation.navigate('ProductForm', { barcode: productCode(code), isForCart: true });
     }
 
     return {
+      inTurn,
       add: (product) => inTurn(() => add(product)),
       change: (line) => inTurn(() => change(line)),
       step: (key, steps) => inTurn(() => step(key, steps)),

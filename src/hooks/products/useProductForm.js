@@ -47,6 +47,8 @@ export default function useProductForm({ product, isForCart, ...start }) {
   const { ask, question } = useQuestion();
   const { run } = useTask();
   const [id] = useState(() => product?.id ?? newId());
+  const [stored, setStored] = useState(product);
+  const asksForStock = !product?.countsStock;
   const savedPhotoUri = product?.photoFileName
     ? device.photoFiles.uriOf(product.photoFileName)
     : null;
@@ -56,9 +58,12 @@ export default function useProductForm({ product, isForCart, ...start }) {
     const hasNewPhoto = photoUri !== savedPhotoUri;
     const jpeg = hasNewPhoto && photoUri ? await device.pictures.toSmallJpeg(photoUri) : null;
 
-    const saved = product
-      ? await editProduct(db, id, changedValues(product, values))
-      : await addProduct(db, { id, ...values, stock: stock ?? 0 });
+    const count = asksForStock && values.countsStock ? { stock: stock ?? 0 } : {};
+    const saved = stored
+      ? await editProduct(db, id, { ...changedValues(stored, values), ...count })
+      : await addProduct(db, { id, ...values, ...count });
+    // A step below can still fail, and the next Save is then an edit.
+    setStored(saved);
     if (hasNewPhoto) await setProductPhoto(db, device.photoFiles, id, jpeg);
 
     const { cart, put } = store.getState();
@@ -80,6 +85,7 @@ export default function useProductForm({ product, isForCart, ...start }) {
   }
 
   function showSavedCost(costPrice) {
+    setStored({ ...stored, costPrice });
     form.showSaved('costPrice', plainAmount(costPrice));
   }
 
@@ -96,5 +102,12 @@ export default function useProductForm({ product, isForCart, ...start }) {
     leaveUnasked();
   }
 
-  return { form, question, setCountsStock, showSavedCost, remove: () => run('remove', remove) };
+  return {
+    form,
+    question,
+    asksForStock,
+    setCountsStock,
+    showSavedCost,
+    remove: () => run('remove', remove),
+  };
 }

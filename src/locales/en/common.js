@@ -82,6 +82,8 @@ export default {
     notPositive: 'This must be more than 0.',
     amountTooLarge: 'Too large. An amount can be at most 99,999,999.',
     quantityTooLarge: 'Too large. A quantity can be at most 99,999.',
+    scannedByMistake: 'That looked like a barcode, so it was not entered.',
+    unitNeedsWholeStock: 'This unit takes whole numbers. Adjust the stock to one first.',
     wholeOnly: 'Use a whole number. Only kg and litres take decimals.',
     daysOutOfRange: 'Enter a whole number of days from 1 to {{most}}.',
     barcodeTaken: '{{name}} already has this barcode.',

@@ -120,6 +120,8 @@ export default {
     aim: 'Hold a barcode inside the frame.',
     torchOn: 'Turn the torch on',
     torchOff: 'Turn the torch off',
+    failedTitle: 'The camera did not start',
+    failedMessage: 'Close any other app that is using it, and try again.',
     deniedTitle: 'The camera is not allowed',
     deniedMessage: "To scan and take photos, allow the camera in the phone's settings.",
     galleryRefused:

@@ -82,6 +82,8 @@ export default {
     notPositive: 'یہ صفر سے زیادہ ہونا چاہیے۔',
     amountTooLarge: 'رقم بہت بڑی ہے۔ حد 99,999,999 ہے۔',
     quantityTooLarge: 'مقدار بہت زیادہ ہے۔ حد 99,999 ہے۔',
+    scannedByMistake: 'یہ بارکوڈ لگتا ہے، اس لیے درج نہیں کیا گیا۔',
+    unitNeedsWholeStock: 'اس اکائی میں اعشاریہ نہیں چلتا۔ پہلے اسٹاک پورا عدد کریں۔',
     wholeOnly: 'پورا عدد لکھیں۔ اعشاریہ صرف کلو اور لیٹر میں چلتا ہے۔',
     daysOutOfRange: 'دن 1 سے {{most}} تک لکھیں۔',
     barcodeTaken: 'یہ بارکوڈ پہلے ہی {{name}} کا ہے۔',

@@ -2,7 +2,7 @@ import { barcodeKey } from '#rules/barcode';
 import { hasRequiredColumns } from '#rules/catalog/columns';
 import matchRows from '#rules/catalog/matchRows';
 import readRow, { usesDecimalCommas } from '#rules/catalog/readRow';
-import { checkQuantity, plainQuantity } from '#rules/numbers';
+import { fitsUnit, plainQuantity } from '#rules/numbers';
 import Refusal, { attempt } from '#rules/Refusal';
 import { foldText } from '#rules/text';
 
@@ -23,9 +23,10 @@ function repeatProblem(listed, first) {
 
 function fractionProblem(listed, existing) {
   const unit = listed.unit ?? existing?.unit ?? 'pcs';
-  const isUnchanged = listed.stock === null || listed.stock === existing?.stock;
-  if (isUnchanged || !attempt(() => checkQuantity(listed.stock, unit)).refusal) return undefined;
-  return new Refusal('refusals.wholeOnly', { field: 'stock', text: plainQuantity(listed.stock) });
+  const stock = listed.stock ?? (existing?.countsStock ? existing.stock : 0);
+  const isUnchanged = stock === existing?.stock && unit === existing.unit;
+  if (isUnchanged || fitsUnit(stock, unit)) return undefined;
+  return new Refusal('refusals.wholeOnly', { field: 'stock', text: plainQuantity(stock) });
 }
 
 /**

@@ -28,15 +28,15 @@ const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e\d+$/i;
 const UNREADABLE = /\uFFFD|\?{3}/;
 
 const TOTAL = /^((grand |sub ?)?totals?|کل|میزان):?$/i;
-const DECIMAL_COMMA = /\d,\d\d?$/;
+const DECIMAL_COMMA = /\d,\d\d?\D*$/;
+const DECIMAL_POINT = /\d\.\d\d?\D*$/;
 const THOUSANDS_OR_DECIMALS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Whether the file writes 12.5 as 12,5, in which case its 1.250 could be either 1.25 or 1250. */
-export function usesDecimalCommas({ rows }, { price, cost, stock }) {
+export function usesDecimalCommas({ rows, delimiter }, { price, cost, stock }) {
   const figures = rows.flatMap(({ cells }) => [cells[price], cells[cost], cells[stock]]);
-  const count = (pattern) => figures.filter((figure) => pattern.test(figure?.trim())).length;
-  // A single one is more likely a slip of the finger than the file's way of writing.
-  return count(DECIMAL_COMMA) > 1 && count(/\.\d\d?$/) === 0;
+  const anyHas = (pattern) => figures.some((figure) => pattern.test(figure));
+  return delimiter !== ',' && anyHas(DECIMAL_COMMA) && !anyHas(DECIMAL_POINT);
 }
 
 function readName(text) {

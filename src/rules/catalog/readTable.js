@@ -51,7 +51,7 @@ function findStart(text) {
   return named.known >= 2 ? named : firstWithMost('width');
 }
 
-/** A picked file as `{ headings, rows }`. Headings are blank where the file has none. */
+/** A picked file as `{ headings, rows, delimiter }`. Headings are blank if it has none. */
 export default async function readTable(file) {
   if (file.size > MAX_IMPORT_BYTES) throw new Refusal('catalog.tooBig');
   const text = legacyHookDecode(await file.read(0, file.size), 'utf-8').replace(/\r\n?/g, '\n');
@@ -67,5 +67,5 @@ export default async function readTable(file) {
   if (rows.length === 0) throw new Refusal('catalog.empty');
   if (rows.length > MAX_IMPORT_ROWS) throw new Refusal('catalog.tooManyRows');
 
-  return { headings: first.cells.map((cell) => (hasHeadings ? cell.trim() : '')), rows };
+  return { headings: first.cells.map((cell) => (hasHeadings ? cell.trim() : '')), rows, delimiter };
 }

@@ -35,10 +35,8 @@ export default function PosScreen({ navigation }) {
     selling.add(product);
   }
 
-  function open(screen) {
-    search.stopTyping();
-    navigation.navigate(screen);
-  }
+  // In turn, so that Checkout never opens ahead of a scan that is still being looked up.
+  const open = (screen) => selling.inTurn(() => navigation.navigate(screen));
 
   const heldButton = (
     <GlassButton
@@ -68,7 +66,7 @@ export default function PosScreen({ navigation }) {
       <CartPanel
         onStep={selling.step}
         onEditLine={editLine}
-        onOpenSheet={(name) => setSheet({ name })}
+        onOpenSheet={(name) => selling.inTurn(() => setSheet({ name }))}
         onCheckout={() => open('Checkout')}
       />
 

@@ -29,7 +29,9 @@ export default function ProductFormScreen({ navigation, route }) {
   const { t } = useWording();
   const { shop } = useShop();
   const { product } = route.params;
-  const { form, question, setCountsStock, showSavedCost, remove } = useProductForm(route.params);
+  const { form, question, asksForStock, setCountsStock, showSavedCost, remove } = useProductForm(
+    route.params,
+  );
   const { unit, countsStock } = form.typed;
 
   return (
@@ -49,7 +51,7 @@ export default function ProductFormScreen({ navigation, route }) {
           <MoneyField grow label={t('products.salePrice')} {...form.input('salePrice')} />
           <MoneyField grow label={t('products.costPrice')} {...form.input('costPrice')} />
         </Row>
-        <Labelled label={t('products.unit')}>
+        <Labelled label={t('products.unit')} error={form.errorOf('unit')}>
           <ChipRow
             wrap
             options={UNITS.map((value) => ({ value, label: t(`unit.${value}`) }))}
@@ -63,12 +65,12 @@ export default function ProductFormScreen({ navigation, route }) {
             onChange={setCountsStock}
           />
         </RowGroup>
-        {countsStock && product && (
+        {countsStock && !asksForStock && (
           <StockCard productId={product.id} onCostChange={showSavedCost} />
         )}
         {countsStock && (
           <Row>
-            {!product && (
+            {asksForStock && (
               <QuantityField
                 grow
                 label={t('products.stock')}

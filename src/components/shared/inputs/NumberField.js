@@ -1,37 +1,44 @@
 import { useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useWording } from '#context/WordingContext';
+import { BURST_GAP_MS, SHORTEST_SCAN } from '#rules/scanning';
+
 import TextField from './TextField';
 
-// A gun sends a key every few milliseconds. No thumb is this fast.
-const BURST_GAP_MS = 80;
-// Nine digits in a row are beyond every limit.
-const BARCODE_LIKE = /\d{9}/;
+const BEYOND_EVERY_LIMIT = /\d{9}/;
+const NO_BURST = { lastKeyAt: 0 };
 
 /**
  * An input for a figure. When a barcode gun is fired into it by mistake, it goes back to the value
- * it had before the first of those keys and shows `tooLarge`.
+ * it had before the first of those keys, and the gun's Enter does not save the form.
  */
 export default function NumberField(props) {
   const { value, onChangeText, onSubmitEditing, tooLarge, error, ...field } = props;
-  const burst = useRef({ lastKeyAt: 0 });
-  const [wasRefused, setWasRefused] = useState(false);
+  const { t } = useWording();
+  const burst = useRef(NO_BURST);
+  const [refusal, setRefusal] = useState(null);
+  const isInBurst = () => Date.now() - burst.current.lastKeyAt <= BURST_GAP_MS;
 
   function change(text) {
-    const now = Date.now();
-    if (now - burst.current.lastKeyAt > BURST_GAP_MS) burst.current = { valueBefore: value };
-    const isRefused = burst.current.isRefused || BARCODE_LIKE.test(text);
-    burst.current = { ...burst.current, lastKeyAt: now, isRefused };
+    const { valueBefore = value, keys = 0, wasTooLarge } = isInBurst() ? burst.current : {};
+    const isTooLarge = wasTooLarge || BEYOND_EVERY_LIMIT.test(text);
+    burst.current = { valueBefore, keys: keys + 1, wasTooLarge: isTooLarge, lastKeyAt: Date.now() };
 
-    setWasRefused(isRefused);
-    onChangeText(isRefused ? burst.current.valueBefore : text);
+    setRefusal(isTooLarge ? { message: tooLarge, value: valueBefore } : null);
+    onChangeText(isTooLarge ? valueBefore : text);
   }
 
-  // The gun ends with Enter, which must not save the form.
   function submit() {
-    const { isRefused } = burst.current;
-    burst.current = { lastKeyAt: 0 };
-    if (!isRefused) onSubmitEditing?.();
+    const { valueBefore, keys, wasTooLarge } = isInBurst() ? burst.current : {};
+    burst.current = NO_BURST;
+    if (wasTooLarge) return;
+    if (keys >= SHORTEST_SCAN) {
+      setRefusal({ message: t('refusals.scannedByMistake'), value: valueBefore });
+      onChangeText(valueBefore);
+      return;
+    }
+    onSubmitEditing?.();
   }
 
   return (
@@ -41,7 +48,7 @@ export default function NumberField(props) {
       value={value}
       onChangeText={change}
       onSubmitEditing={submit}
-      error={wasRefused ? tooLarge : error}
+      error={error ?? (refusal?.value === value ? refusal.message : undefined)}
       style={styles.figure}
       {...field}
     />

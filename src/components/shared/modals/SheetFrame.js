@@ -12,20 +12,23 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, TOUCH_TARGET } from '#constants/sizes';
 import { usePalette } from '#context/PaletteContext';
 import { useWording } from '#context/WordingContext';
+import useKeyboardIsUp from '#hooks/useKeyboardIsUp';
 
 import IconButton from '../buttons/IconButton';
 import AppText from '../layout/AppText';
+import GunSink from '../layout/GunSink';
 import PageFooter from '../layout/PageFooter';
 import Row from '../layout/Row';
 
 /**
- * A bottom sheet, open for as long as it is rendered; without `onClose` it cannot be dismissed.
+ * A sheet's modal, open for as long as it is rendered; without `onClose` it cannot be dismissed.
  * It has no animation: a queue is waiting, and iOS drops a modal that opens while another closes.
  * `focusRef` is the input to focus once it shows, as autoFocus raises no keyboard in a modal.
  */
-export default function Sheet({ title, onClose, footer, failure, focusRef, children }) {
+export default function SheetFrame({ title, onClose, footer, failure, focusRef, children }) {
   const palette = usePalette();
   const { t, direction } = useWording();
+  const keyboardIsUp = useKeyboardIsUp();
   const insets = useSafeAreaInsets();
   return (
     <Modal
@@ -39,10 +42,11 @@ export default function Sheet({ title, onClose, footer, failure, focusRef, child
         behavior="padding"
         style={[styles.fill, { backgroundColor: palette.scrim, direction }]}
       >
+        <GunSink />
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={() => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose?.())}
+          onPress={() => (keyboardIsUp ? Keyboard.dismiss() : onClose?.())}
           style={[styles.fill, { minHeight: insets.top + GAP.small }]}
         />
         <View
