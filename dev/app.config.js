@@ -7,5 +7,4 @@ export default {
   ...shared,
   icon: '../assets/icon.png',
   platforms: ['android', 'ios', 'web'],
-  web: { favicon: '../assets/icon.png' },
 };

@@ -66,7 +66,9 @@ export default function useForm({ initialValues, fields, onSave }) {
   return {
     typed: formik.values,
     failure: formik.status,
-    hasErrors: Object.keys(formik.errors).length > 0,
+    // For a long form, whose faulty field may be scrolled out of view.
+    failureOrFaults:
+      Object.keys(formik.errors).length > 0 ? t('common.checkFields') : formik.status,
     isDirty: formik.dirty,
     isBusy: formik.isSubmitting,
     save,

@@ -1,14 +1,7 @@
 import { useRef } from 'react';
 
 import MethodChips from '#components/pos/MethodChips';
-import {
-  ActionButton,
-  DayField,
-  LinkButton,
-  MoneyField,
-  Sheet,
-  TextField,
-} from '#components/shared/index';
+import { DayField, FormSheet, LinkButton, MoneyField, TextField } from '#components/shared/index';
 import { useWording } from '#context/WordingContext';
 import useEntryForm from '#hooks/khata/useEntryForm';
 import { describeBalance } from '#rules/khataWords';
@@ -26,12 +19,11 @@ export default function EntrySheet({ customer, reason, onClose }) {
   const settle = () => form.set('amount', plainAmount(Math.abs(customer.balance)));
 
   return (
-    <Sheet
+    <FormSheet
       question={question}
       title={t(`newEntry.${reason}`)}
       focusRef={input}
-      failure={form.failure}
-      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
+      form={form}
       onClose={onClose}
     >
       <MoneyField
@@ -46,6 +38,6 @@ export default function EntrySheet({ customer, reason, onClose }) {
       {reason === 'payment' && <MethodChips {...form.control('method')} />}
       <TextField label={t('common.note')} {...form.input('note')} />
       <DayField label={t('common.date')} {...form.control('day')} />
-    </Sheet>
+    </FormSheet>
   );
 }

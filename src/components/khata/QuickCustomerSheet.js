@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { ActionButton, Sheet, TextField } from '#components/shared/index';
+import { FormSheet, TextField } from '#components/shared/index';
 import { useParts } from '#context/PartsContext';
 import { useShop } from '#context/ShopContext';
 import { useWording } from '#context/WordingContext';
@@ -27,13 +27,7 @@ export default function QuickCustomerSheet({ query, onAdded, onClose }) {
   });
 
   return (
-    <Sheet
-      title={t('khata.newCustomer')}
-      focusRef={input}
-      failure={form.failure}
-      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
-      onClose={onClose}
-    >
+    <FormSheet title={t('khata.newCustomer')} focusRef={input} form={form} onClose={onClose}>
       <TextField
         ref={input}
         label={t('common.name')}
@@ -41,6 +35,6 @@ export default function QuickCustomerSheet({ query, onAdded, onClose }) {
         {...form.input('name')}
       />
       <PhoneField {...form.input('phone')} />
-    </Sheet>
+    </FormSheet>
   );
 }

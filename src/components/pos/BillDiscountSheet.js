@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { ActionButton, ChipRow, Sheet } from '#components/shared/index';
+import { ChipRow, FormSheet } from '#components/shared/index';
 import { useWording } from '#context/WordingContext';
 import useCart from '#hooks/pos/useCart';
 import useForm from '#hooks/useForm';
@@ -36,11 +36,11 @@ export default function BillDiscountSheet({ onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('pos.billDiscount')}
       focusRef={input}
-      failure={form.failure}
-      footer={<ActionButton label={t('common.done')} onPress={form.save} />}
+      form={form}
+      saveLabel={t('common.done')}
       onClose={onClose}
     >
       <DiscountField
@@ -56,6 +56,6 @@ export default function BillDiscountSheet({ onClose }) {
         }))}
         onChange={give}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { ActionButton, MoneyField, Sheet, TextField } from '#components/shared/index';
+import { FormSheet, MoneyField, TextField } from '#components/shared/index';
 import { MAX_NAME_LENGTH } from '#constants/limits';
 import { useWording } from '#context/WordingContext';
 import useCart from '#hooks/pos/useCart';
@@ -28,11 +28,11 @@ export default function OpenItemSheet({ onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('pos.openItem')}
       focusRef={input}
-      failure={form.failure}
-      footer={<ActionButton label={t('pos.addToBill')} onPress={form.save} />}
+      form={form}
+      saveLabel={t('pos.addToBill')}
       onClose={onClose}
     >
       <MoneyField
@@ -42,6 +42,6 @@ export default function OpenItemSheet({ onClose }) {
         {...form.input('price')}
       />
       <TextField label={t('pos.itemName')} onSubmitEditing={form.save} {...form.input('name')} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,14 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  ActionButton,
-  ChipRow,
-  QuantityField,
-  Segments,
-  Sheet,
-  TextField,
-} from '#components/shared/index';
+import { ChipRow, FormSheet, QuantityField, Segments, TextField } from '#components/shared/index';
 import { useParts } from '#context/PartsContext';
 import { useWording } from '#context/WordingContext';
 import useForm from '#hooks/useForm';
@@ -39,12 +32,7 @@ export default function AdjustStockSheet({ product, onClose }) {
   const reasons = USUAL_REASONS.map((reason) => t(`adjustReasons.${reason}`));
 
   return (
-    <Sheet
-      title={t('products.adjust')}
-      failure={form.failure}
-      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
-      onClose={onClose}
-    >
+    <FormSheet title={t('products.adjust')} form={form} onClose={onClose}>
       <Segments
         options={WAYS.map((value) => ({ value, label: t(`adjustWays.${value}`) }))}
         {...form.control('way')}
@@ -62,6 +50,6 @@ export default function AdjustStockSheet({ product, onClose }) {
           {...form.control('note')}
         />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { ActionButton, MoneyField, QuantityField, Sheet } from '#components/shared/index';
+import { FormSheet, MoneyField, QuantityField } from '#components/shared/index';
 import { useParts } from '#context/PartsContext';
 import { useWording } from '#context/WordingContext';
 import useForm from '#hooks/useForm';
@@ -30,13 +30,7 @@ export default function ReceiveStockSheet({ product, onCostChange, onClose }) {
   });
 
   return (
-    <Sheet
-      title={t('products.receive')}
-      focusRef={input}
-      failure={form.failure}
-      footer={<ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />}
-      onClose={onClose}
-    >
+    <FormSheet title={t('products.receive')} focusRef={input} form={form} onClose={onClose}>
       <QuantityField
         ref={input}
         label={t('pos.quantity')}
@@ -48,6 +42,6 @@ export default function ReceiveStockSheet({ product, onCostChange, onClose }) {
         hint={t('products.costAveraged')}
         {...form.input('unitCost')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

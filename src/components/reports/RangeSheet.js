@@ -1,4 +1,4 @@
-import { ActionButton, DayField, Sheet } from '#components/shared/index';
+import { DayField, FormSheet } from '#components/shared/index';
 import { useWording } from '#context/WordingContext';
 import useForm from '#hooks/useForm';
 import Refusal from '#rules/Refusal';
@@ -17,13 +17,14 @@ export default function RangeSheet({ range, onClose }) {
   });
 
   return (
-    <Sheet
+    <FormSheet
       title={t('reports.pickDates')}
-      footer={<ActionButton label={t('common.done')} onPress={form.save} />}
+      form={form}
+      saveLabel={t('common.done')}
       onClose={onClose}
     >
       <DayField label={t('reports.from')} {...form.control('from')} />
       <DayField label={t('reports.to')} {...form.control('to')} />
-    </Sheet>
+    </FormSheet>
   );
 }

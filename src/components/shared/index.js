@@ -41,6 +41,7 @@ export { default as Pending } from './layout/Pending';
 export { default as Row } from './layout/Row';
 
 export { default as ChoiceSheet } from './modals/ChoiceSheet';
+export { default as FormSheet } from './modals/FormSheet';
 export { default as ProgressSheet } from './modals/ProgressSheet';
 export { default as QuestionSheet } from './modals/QuestionSheet';
 export { default as Sheet } from './modals/Sheet';

@@ -90,7 +90,7 @@ export default function ProductFormScreen({ navigation, route }) {
         <BarcodeField {...form.input('barcode')} />
         <PhotoField {...form.control('photoUri')} />
       </PageBody>
-      <PageFooter failure={form.hasErrors ? t('common.checkFields') : form.failure}>
+      <PageFooter failure={form.failureOrFaults}>
         <ActionButton label={t('common.save')} busy={form.isBusy} onPress={form.save} />
       </PageFooter>
       <QuestionSheet question={question} />

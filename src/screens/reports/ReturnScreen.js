@@ -52,7 +52,7 @@ export default function ReturnScreen({ navigation, route }) {
         {bill.lines.map(lineField)}
         <TakeBackOutcome bill={bill} quantities={quantities} />
       </PageBody>
-      <PageFooter failure={form.hasErrors ? t('common.checkFields') : form.failure}>
+      <PageFooter failure={form.failureOrFaults}>
         <ActionButton label={t('bills.confirmReturn')} busy={form.isBusy} onPress={form.save} />
       </PageFooter>
     </Page>

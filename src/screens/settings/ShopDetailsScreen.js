@@ -75,7 +75,7 @@ export default function ShopDetailsScreen({ navigation }) {
           {...form.input('lowStockDefault')}
         />
       </PageBody>
-      <PageFooter failure={form.hasErrors ? t('common.checkFields') : form.failure}>
+      <PageFooter failure={form.failureOrFaults}>
         <ActionButton label={t('common.save')} busy={form.isBusy} onPress={save} />
       </PageFooter>
       <QuestionSheet question={question} />

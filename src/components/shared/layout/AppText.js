@@ -22,7 +22,8 @@ const NASKH = { regular: 'NaskhRegular', strong: 'NaskhBold', heavy: 'NaskhBold'
 // Urdu's tall letters are clipped at any smaller line height or side padding.
 function typeface(variant, text) {
   const { size, weight } = VARIANTS[variant];
-  if (!hasUrdu(text)) return { fontFamily: LATIN[weight], fontSize: size, lineHeight: size * 1.35 };
+  if (!hasUrdu(text))
+    return { fontFamily: LATIN[weight], fontSize: size, lineHeight: Math.round(size * 1.35) };
   if (variant === 'title') {
     return {
       fontFamily: 'Nastaliq',
@@ -32,7 +33,7 @@ function typeface(variant, text) {
       marginHorizontal: -6,
     };
   }
-  return { fontFamily: NASKH[weight], fontSize: size + 1, lineHeight: (size + 1) * 1.7 };
+  return { fontFamily: NASKH[weight], fontSize: size + 1, lineHeight: Math.ceil((size + 1) * 1.7) };
 }
 
 /** All text. Its script picks the typeface. To React Native, 'left' is the side where lines start. */
