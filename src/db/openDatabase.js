@@ -43,6 +43,7 @@ export default async function openDatabase(connection, now = () => Date.now()) {
 
   const db = {
     now,
+    writeCount: 0,
     read: (work) => queue.runExclusive(() => work(sql)),
 
     /** A transaction that no list needs to hear of, such as saving the cart. */
@@ -50,6 +51,7 @@ export default async function openDatabase(connection, now = () => Date.now()) {
 
     async write(work) {
       const result = await db.writeQuietly(work);
+      db.writeCount += 1;
       listeners.forEach((listener) => listener());
       return result;
     },

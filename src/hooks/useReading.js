@@ -4,6 +4,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useParts } from '#context/PartsContext';
 import watch from '#db/watch';
 import onForeground from '#hooks/onForeground';
+import { dayOf } from '#rules/days';
 
 /**
  * The answer of `service(db, request)` as `{ data, error, retry }`. It is read again after a write
@@ -14,11 +15,21 @@ export default function useReading(service, request = null) {
   const { db } = useParts();
   const [result, setResult] = useState({});
   const watcher = useRef(null);
+  const last = useRef(null);
   const requestText = JSON.stringify(request);
 
   useFocusEffect(
     useCallback(() => {
-      const watching = watch(db, () => service(db, JSON.parse(requestText)), setResult);
+      // Coming back to a screen reads nothing unless something has changed.
+      async function read() {
+        const occasion = `${db.writeCount} ${dayOf(db.now())} ${requestText}`;
+        if (last.current?.occasion === occasion) return last.current.data;
+        const data = await service(db, JSON.parse(requestText));
+        last.current = { occasion, data };
+        return data;
+      }
+
+      const watching = watch(db, read, setResult);
       const stopForeground = onForeground(watching.refresh);
       watcher.current = watching;
       return () => {

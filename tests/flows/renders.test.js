@@ -1,5 +1,6 @@
 import { Profiler as MockProfiler } from 'react';
 
+import countCalls from '../../dev/countCalls';
 import { openApp, tap } from '../support/app';
 import { aDebtor, aProduct, openTestShop } from '../support/shop';
 
@@ -25,8 +26,9 @@ async function wordsDrawnBy(...labels) {
   return mockDrawn.map((words) => words.replaceAll('\u00A0', ' '));
 }
 
+let db;
 beforeEach(async () => {
-  const db = await openTestShop();
+  db = await openTestShop();
   for (const name of ['Soap', 'Tea', 'Salt']) await aProduct(db, { name });
   await aDebtor(db, 500);
   await openApp(db);
@@ -52,4 +54,8 @@ test('confirming a bill draws none of the tabs behind it', async () => {
   expect(
     drawn.filter((words) => ['Salt', 'Akram', 'Cash collected', 'Language'].includes(words)),
   ).toEqual([]);
+});
+
+test('going back to a tab reads nothing when nothing was written', async () => {
+  expect(await countCalls(db.connection, () => tap('Reports', 'Khata', 'POS'))).toBe(0);
 });
