@@ -14,5 +14,5 @@ export default function usePagedReading(service, request) {
     if (reading.data?.length >= limit) setReach({ requestText, limit: limit * 2 });
   }
 
-  return { ...reading, readMore };
+  return { ...reading, requestText, readMore };
 }

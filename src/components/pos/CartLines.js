@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TOUCH_TARGET } from '#constants/sizes';
@@ -11,17 +11,25 @@ const TALL_PHONE = 800;
 export default function CartLines({ lines, isExpanded, onStep, onEdit }) {
   const scroller = useRef(null);
   const linesInView = useWindowDimensions().height > TALL_PHONE ? 3 : 2;
+  // Urdu and large system text make a line taller than its buttons.
+  const [lineHeight, setLineHeight] = useState(TOUCH_TARGET);
   const latestKey = lines[lines.length - 1].key;
 
   const showLatest = () => void scroller.current?.scrollToEnd({ animated: false });
   useEffect(showLatest, [latestKey]);
 
+  function fitTo(width, height) {
+    if (height > 0) setLineHeight(height / lines.length);
+    showLatest();
+  }
+
   return (
     <ScrollView
       ref={scroller}
       keyboardShouldPersistTaps="always"
-      onContentSizeChange={showLatest}
-      style={[styles.lines, !isExpanded && { maxHeight: linesInView * TOUCH_TARGET }]}
+      onContentSizeChange={fitTo}
+      onLayout={showLatest}
+      style={[styles.lines, !isExpanded && { maxHeight: linesInView * lineHeight }]}
     >
       {lines.map((line) => (
         <CartLine key={line.key} line={line} onStep={onStep} onEdit={onEdit} />

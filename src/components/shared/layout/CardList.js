@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,6 +16,13 @@ const ADD_BUTTON_ROOM = 88;
 export default function CardList({ reading, renderRow, header, empty, underAddButton }) {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
+  const list = useRef(null);
+
+  // A new search or filter starts from its first row.
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [reading.requestText]);
+
   if (!reading.data) return <Pending reading={reading} />;
 
   const surface = { backgroundColor: palette.card };
