@@ -1,4 +1,7 @@
-/** How many calls `work` makes on a SQLite connection. On a phone each one crosses to native code. */
+/**
+ * How many calls `work` makes on a SQLite connection. On a phone each one crosses
+ * to native code.
+ */
 export default async function countCalls(connection, work) {
   const methods = { ...connection };
   let calls = 0;

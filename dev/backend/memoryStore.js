@@ -44,7 +44,10 @@ function lockedView(shop) {
   };
 }
 
-/** The server's store with no database behind it. `dump` and `restore` act out a database backup. */
+/**
+ * The server's store with no database behind it. `dump` and `restore` act out a
+ * database backup.
+ */
 export default function createMemoryStore() {
   let shops = new Map();
   let signIns = [];

@@ -6,7 +6,7 @@ Candles,,variable,12
 Vermicelli,150 g,85,30`;
 
 async function selling({ page, press, tap, type, sample, shoot }) {
-  await page.getByText(sample('Sugar')).waitFor({ state: 'attached' });
+  await page.getByText('Rs').first().waitFor();
   await shoot('pos-empty');
   for (const name of ['Washing', 'Sugar', 'Milk']) {
     await type('pos.search', sample(name));

@@ -149,7 +149,10 @@ const STEPS = [
   newCustomer,
 ];
 
-/** One random step. `scene` is `{ db, random, tally }`, with a product and a customer in the shop. */
+/**
+ * One random step. `scene` is `{ db, random, tally }`, with a product and a
+ * customer in the shop.
+ */
 export function doSomething(scene) {
   return scene.random.oneOf(STEPS)(scene);
 }

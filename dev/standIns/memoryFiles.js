@@ -1,4 +1,7 @@
-/** Stands in for the phone's cache and share sheet. Like them, it refuses a file it does not hold. */
+/**
+ * Stands in for the phone's cache and share sheet. Like them, it refuses a file it
+ * does not hold.
+ */
 export default function createMemoryFiles(onShare) {
   const cache = new Map();
 

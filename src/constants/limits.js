@@ -2,7 +2,7 @@
 export const ONE_RUPEE = 100;
 export const ONE_UNIT = 1000;
 
-export const MAX_AMOUNT = 99_999_999 * ONE_RUPEE;
+export const MAX_PAISA = 99_999_999 * ONE_RUPEE;
 export const MAX_QUANTITY = 99_999 * ONE_UNIT;
 export const MAX_BILL_LINES = 500;
 export const MAX_NAME_LENGTH = 80;

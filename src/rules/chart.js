@@ -7,7 +7,7 @@ import { dateOf, dayOf, daysBetween } from '#rules/days';
 
 // A phone has room for about sixty bars. A period is named by the start of its days' names:
 // 2027-01-08, 2027-01 or 2027.
-const PERIODS = [
+const BAR_SPANS = [
   { mostDays: 62, nameLength: 10, startsIn: eachDayOfInterval },
   { mostDays: 3 * 366, nameLength: 7, startsIn: eachMonthOfInterval },
   { mostDays: Infinity, nameLength: 4, startsIn: eachYearOfInterval },
@@ -15,7 +15,9 @@ const PERIODS = [
 
 /** Sales and profit for every day of a report, empty ones too; by month or year for a long one. */
 export function chartPeriods({ from, to, takings }) {
-  const { nameLength, startsIn } = PERIODS.find(({ mostDays }) => daysBetween(from, to) < mostDays);
+  const { nameLength, startsIn } = BAR_SPANS.find(
+    ({ mostDays }) => daysBetween(from, to) < mostDays,
+  );
   const periods = new Map();
   for (const start of startsIn({ start: dateOf(from), end: dateOf(to) })) {
     const name = dayOf(start).slice(0, nameLength);

@@ -12,7 +12,10 @@ export function discountOn(base, { discount, isPercent }) {
   return multiplyDivide(base, discount ?? 0, HUNDRED_PERCENT);
 }
 
-/** The line that bills exactly `amount`: the quantity rounds up, and the odd paisa are a discount. */
+/**
+ * The line that bills exactly `amount`: the quantity rounds up, and the odd paisa
+ * are a discount.
+ */
 export function lineForAmount(line, amount) {
   if (line.unitPrice === 0) throw new Refusal('refusals.notPositive', { field: 'unitPrice' });
   const qty = checkQuantity(Math.ceil((amount * ONE_UNIT) / line.unitPrice), line.unit);

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, MAX_QUANTITY, ONE_UNIT } from '#constants/limits';
+import { MAX_PAISA, MAX_QUANTITY, ONE_UNIT } from '#constants/limits';
 import { LOOSE_UNITS } from '#constants/trade';
 import Refusal from '#rules/Refusal';
 import { tidyText, westernDigits } from '#rules/text';
@@ -33,7 +33,7 @@ function parseDecimal(typed, places) {
 }
 
 export function checkAmount(amount) {
-  if (Math.abs(amount) > MAX_AMOUNT) throw new Refusal('refusals.amountTooLarge');
+  if (Math.abs(amount) > MAX_PAISA) throw new Refusal('refusals.amountTooLarge');
   return amount;
 }
 

@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, ONE_RUPEE } from '#constants/limits';
+import { MAX_PAISA, ONE_RUPEE } from '#constants/limits';
 import { checkAmount } from '#rules/numbers';
 import Refusal from '#rules/Refusal';
 
@@ -31,7 +31,7 @@ export function changeDue({ total, paidCash, creditAmount }) {
 /** What a customer is likely to hand over: the total rounded up to each size of note. */
 export function likelyCash(total) {
   const rounded = NOTES.map((note) => Math.ceil(total / note) * note);
-  return [...new Set(rounded)].filter((cash) => cash > total && cash <= MAX_AMOUNT).slice(0, 4);
+  return [...new Set(rounded)].filter((cash) => cash > total && cash <= MAX_PAISA).slice(0, 4);
 }
 
 /** The notes that could pay a part of the total. */

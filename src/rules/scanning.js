@@ -2,7 +2,10 @@ import { looksLikeBarcode } from '#rules/barcode';
 
 const UNSEEN_MS = 1000;
 
-/** A gun's keys come milliseconds apart, but a slow phone can take this long to deliver the next. */
+/**
+ * A gun's keys come milliseconds apart, but a slow phone can take this long to
+ * deliver the next.
+ */
 export const BURST_GAP_MS = 300;
 
 /** The keys in the shortest barcode that is printed on goods. */

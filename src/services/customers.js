@@ -3,7 +3,7 @@ import { entryRecord } from '#services/ledger';
 import newId from '#services/newId';
 import { addRecords, editRecords } from '#services/records/write';
 
-const DEFAULTS = { phone: null, note: '', creditLimit: null, deleted: false };
+const NEW_CUSTOMER = { phone: null, note: '', creditLimit: null, deleted: false };
 
 export const SELECT_CUSTOMERS = `
   SELECT id, name, phone, note, creditLimit, COALESCE(balance, 0) AS balance, oldestUnpaidAt,
@@ -24,7 +24,7 @@ export function addCustomer(db, { id = newId(), opening, ...values }) {
     const saved = await readCustomer(sql, id);
     if (saved) return saved;
 
-    const fields = { ...DEFAULTS, ...values, createdAt: db.now() };
+    const fields = { ...NEW_CUSTOMER, ...values, createdAt: db.now() };
     const records = [{ kind: 'customer', id, fields, dates: {} }];
     if (opening)
       records.push(entryRecord({ ...opening, customerId: id, reason: 'opening' }, db.now()));

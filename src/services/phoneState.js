@@ -1,6 +1,6 @@
 // Settings and bookkeeping that belong to this phone and are never synced or backed up.
 
-const DEFAULTS = {
+const NEW_PHONE = {
   language: null,
   theme: 'system',
   receiptWidth: 58,
@@ -26,7 +26,7 @@ const DEFAULTS = {
 export async function readPhoneState(sql) {
   const rows = await sql.all('SELECT key, value FROM phoneState');
   const saved = Object.fromEntries(rows.map(({ key, value }) => [key, JSON.parse(value)]));
-  return { ...DEFAULTS, ...saved };
+  return { ...NEW_PHONE, ...saved };
 }
 
 export function writePhoneState(sql, changes) {

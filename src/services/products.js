@@ -5,7 +5,7 @@ import { readByBarcode, readProduct } from '#services/productLookup';
 import { addRecords, editRecords } from '#services/records/write';
 import { movementRecord } from '#services/stock';
 
-const DEFAULTS = {
+const NEW_PRODUCT = {
   costPrice: null,
   unit: 'pcs',
   countsStock: true,
@@ -16,7 +16,7 @@ const DEFAULTS = {
 };
 
 export function productRecord({ id = newId(), ...values }, now) {
-  return { kind: 'product', id, fields: { ...DEFAULTS, ...values, createdAt: now }, dates: {} };
+  return { kind: 'product', id, fields: { ...NEW_PRODUCT, ...values, createdAt: now }, dates: {} };
 }
 
 /** Adds a product with its opening stock, and returns it. */

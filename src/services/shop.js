@@ -4,7 +4,7 @@ import { readPhoneState, writePhoneState } from '#services/phoneState';
 import { readOne } from '#services/records/read';
 import { addRecords, editRecords } from '#services/records/write';
 
-const DEFAULTS = { receiptFooter: '', lateDays: 30, lowStockDefault: 5 * ONE_UNIT };
+const NEW_SHOP = { receiptFooter: '', lateDays: 30, lowStockDefault: 5 * ONE_UNIT };
 
 export function readShop(sql) {
   return readOne(sql, SHOP_ID);
@@ -34,7 +34,7 @@ export function countShop(db) {
 export function setUpShop(db, { name, currency }) {
   return db.write(async (sql) => {
     if (await readShop(sql)) return;
-    const fields = { name, currency, ...DEFAULTS };
+    const fields = { name, currency, ...NEW_SHOP };
     await addRecords(sql, [{ kind: 'shop', id: SHOP_ID, fields, dates: {} }]);
     await writePhoneState(sql, { setUpAt: db.now() });
   });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { MAX_AMOUNT } from '#constants/limits';
+import { MAX_PAISA } from '#constants/limits';
 import { groupThousands, parseAmount, parseQuantity, plainAmount } from '#rules/numbers';
 
 import seeded from '../support/seeded';
@@ -47,7 +47,7 @@ test('paisa show only when there are some', () => {
 });
 
 test('any amount reads back as it was shown', () => {
-  const amounts = fc.integer({ min: -MAX_AMOUNT, max: MAX_AMOUNT });
+  const amounts = fc.integer({ min: -MAX_PAISA, max: MAX_PAISA });
   const readsBack = (amount) => {
     expect(parseAmount(groupThousands(plainAmount(amount)))).toBe(amount);
   };

@@ -11,7 +11,10 @@ import { priceBill } from '#rules/bill';
 
 import CartLines from './CartLines';
 
-/** The bill in the making. With the keyboard up it keeps only its buttons, to leave the list room. */
+/**
+ * The bill in the making. With the keyboard up it keeps only its buttons, to leave
+ * the list room.
+ */
 export default function CartPanel({ onStep, onEditLine, onOpenSheet, onCheckout }) {
   const palette = usePalette();
   const { t, money } = useWording();

@@ -34,7 +34,7 @@ export default function useLineForm(line, onSave) {
     },
   });
 
-  // The quantity and the money's worth are two ways to say one thing: typing either resets the other.
+  // The quantity and the money's worth say the same thing, so typing one resets the other.
   function setQuantity(text) {
     form.set('qty', text);
     form.set('amount', '');

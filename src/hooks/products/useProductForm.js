@@ -40,7 +40,10 @@ function fields({ unit }) {
   };
 }
 
-/** Edits `product`, or creates one that starts from a `name` or `barcode` and may go in the cart. */
+/**
+ * Edits `product`, or creates one that starts from a `name` or `barcode` and may
+ * go in the cart.
+ */
 export default function useProductForm({ product, isForCart, ...start }) {
   const { db, device, cart: store } = useParts();
   const { t } = useWording();

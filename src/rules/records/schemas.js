@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, MAX_BARCODE_LENGTH, MAX_BILL_LINES, MAX_LATE_DAYS } from '#constants/limits';
+import { MAX_PAISA, MAX_BARCODE_LENGTH, MAX_BILL_LINES, MAX_LATE_DAYS } from '#constants/limits';
 import { CURRENCIES, PAYMENT_METHODS, PAYMENT_TYPES, UNITS } from '#constants/trade';
 import {
   between,
@@ -101,7 +101,7 @@ export const RECORD_SCHEMAS = {
     reason: oneOf(['udhaar', 'payment', 'opening', 'payback', 'reversal']),
     // 1 adds to what the customer owes and -1 takes from it.
     direction: oneOf([1, -1]),
-    amount: between(1, MAX_AMOUNT),
+    amount: between(1, MAX_PAISA),
     method: orNull(oneOf(PAYMENT_METHODS)),
     note: isNote,
     reverses: orNull(isId),

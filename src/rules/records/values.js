@@ -1,4 +1,4 @@
-import { MAX_AMOUNT, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QUANTITY } from '#constants/limits';
+import { MAX_PAISA, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QUANTITY } from '#constants/limits';
 import { isStorable } from '#rules/text';
 
 // Tests for the values a record may hold. They are plain functions, where forms use yup, because
@@ -22,7 +22,7 @@ export const isId = matching(UUID);
 export const isDay = matching(DAY);
 export const isMoment = between(0, LAST_MOMENT);
 export const isFlag = oneOf([true, false]);
-export const isAmount = between(0, MAX_AMOUNT);
+export const isAmount = between(0, MAX_PAISA);
 export const isQuantity = between(0, MAX_QUANTITY);
 export const isName = textOf(1, MAX_NAME_LENGTH);
 export const isNote = textOf(0, MAX_NOTE_LENGTH);

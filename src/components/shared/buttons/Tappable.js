@@ -1,6 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-/** Anything that can be pressed. It dims under the thumb, and `label` is what a screen reader says. */
+/**
+ * Anything that can be pressed. It dims under the thumb, and `label` is what a
+ * screen reader says.
+ */
 export default function Tappable({ label, role = 'button', disabled, onPress, style, ...props }) {
   return (
     <Pressable

@@ -36,7 +36,10 @@ function typeface(variant, text) {
   return { fontFamily: NASKH[weight], fontSize: size + 1, lineHeight: Math.ceil((size + 1) * 1.7) };
 }
 
-/** All text. Its script picks the typeface. To React Native, 'left' is the side where lines start. */
+/**
+ * All text. Its script picks the typeface. To React Native, 'left' is the side
+ * where lines start.
+ */
 export default function AppText({ variant = 'body', tone = 'text', centered, style, ...props }) {
   const palette = usePalette();
   const look = { color: palette[tone], textAlign: centered ? 'center' : 'left' };

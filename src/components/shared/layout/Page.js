@@ -4,7 +4,10 @@ import { usePalette } from '#context/PaletteContext';
 
 import GunSink from './GunSink';
 
-/** A screen's ground. It shrinks for the keyboard, which edge-to-edge Android does not do itself. */
+/**
+ * A screen's ground. It shrinks for the keyboard, which edge-to-edge Android does
+ * not do itself.
+ */
 export default function Page({ children }) {
   const palette = usePalette();
   return (

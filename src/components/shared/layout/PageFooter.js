@@ -5,7 +5,10 @@ import { GAP } from '#constants/sizes';
 
 import Notice from '../cards/Notice';
 
-/** Holds the main buttons above the keyboard and the system bar, with what went wrong, if anything. */
+/**
+ * Holds the main buttons above the keyboard and the system bar, with what went
+ * wrong, if anything.
+ */
 export default function PageFooter({ failure, children }) {
   const insets = useSafeAreaInsets();
   return (
