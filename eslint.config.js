@@ -14,6 +14,7 @@ export default [
   ...expo,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/named': 'error',
       'no-nested-ternary': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],

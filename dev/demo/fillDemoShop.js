@@ -44,8 +44,9 @@ export default async function fillDemoShop(connection, language) {
   }
 
   const settled = await getCustomer(db, regulars[2].id);
-  if (settled.balance > 0)
+  if (settled.balance > 0) {
     await receivePayment(db, { customerId: settled.id, amount: settled.balance });
+  }
   for (const { id: productId, left: qty } of products) {
     await adjustStock(db, {
       productId,
@@ -113,7 +114,8 @@ function sell(db, random, products, regulars) {
   if (random.percent(18)) {
     return completeBill(db, cart, { paymentType: 'udhaar', customerId: random.oneOf(regulars).id });
   }
-  if (random.percent(12))
+  if (random.percent(12)) {
     return completeBill(db, cart, { paymentType: 'paid', method: 'wallet', cash: total });
+  }
   return completeBill(db, cart, { paymentType: 'paid', cash: likelyCash(total)[0] ?? total });
 }

@@ -15,8 +15,9 @@ async function deliver(server, request) {
   });
   const data = request.responseType === 'arraybuffer' ? reply.rawPayload : reply.payload;
   const response = { status: reply.statusCode, headers: {}, data, config: request };
-  if (response.status >= 400)
+  if (response.status >= 400) {
     throw new AxiosError('Refused', 'ERR_BAD_RESPONSE', request, null, response);
+  }
   return response;
 }
 

@@ -9,8 +9,9 @@ const { values } = parseArgs({
 });
 const first = Number(values.from);
 const last = first + Number(values.seeds) - 1;
-if (!Number.isInteger(last) || last < first)
+if (!Number.isInteger(last) || last < first) {
   throw new Error('--seeds and --from take whole numbers');
+}
 
 for (let seed = first; seed <= last; seed += 1) {
   await runSeed(seed).catch((error) => {

@@ -27,8 +27,9 @@ export function createSecrets() {
     read: async (key) => secrets.get(key) ?? null,
     remove: async (key) => void secrets.delete(key),
     async write(key, text) {
-      if (!/^[\w.-]+$/.test(key) || typeof text !== 'string')
+      if (!/^[\w.-]+$/.test(key) || typeof text !== 'string') {
         throw new Error('Not a storable secret');
+      }
       secrets.set(key, text);
     },
   };

@@ -35,8 +35,9 @@ export function priceBill({ lines: cartLines, billDiscount }) {
 
   const lines = cartLines.map(priceLine);
   const subtotal = checkAmount(sumOf(lines, (line) => line.lineTotal));
-  if (billDiscount > subtotal)
+  if (billDiscount > subtotal) {
     throw new Refusal('refusals.discountOverSubtotal', { field: 'discount' });
+  }
 
   const total = subtotal - billDiscount;
   return { lines, subtotal, billDiscount, total, profit: total - sumOf(lines, lineCost) };

@@ -69,7 +69,8 @@ export function phoneField(currency) {
 export const lateDaysField = parsedField((typed) => {
   const text = westernDigits(tidyText(typed));
   const days = /^\d+$/.test(text) ? Number(text) : 0;
-  if (days < 1 || days > MAX_LATE_DAYS)
+  if (days < 1 || days > MAX_LATE_DAYS) {
     throw new Refusal('refusals.daysOutOfRange', { most: MAX_LATE_DAYS });
+  }
   return days;
 });

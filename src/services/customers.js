@@ -26,8 +26,9 @@ export function addCustomer(db, { id = newId(), opening, ...values }) {
 
     const fields = { ...NEW_CUSTOMER, ...values, createdAt: db.now() };
     const records = [{ kind: 'customer', id, fields, dates: {} }];
-    if (opening)
+    if (opening) {
       records.push(entryRecord({ ...opening, customerId: id, reason: 'opening' }, db.now()));
+    }
     await addRecords(sql, records);
     return readCustomer(sql, id);
   });

@@ -12,8 +12,9 @@ function describe(t, { status, error, progress }) {
     return { tone: 'accent', icon: 'cloud-download-outline', text };
   }
   if (!error) return null;
-  if (status === 'guest')
+  if (status === 'guest') {
     return { tone: 'warning', icon: 'person-outline', text: t('sync.guestBanner') };
+  }
   if (error.reason === 'sync.unreachable') {
     return { tone: 'warning', icon: 'cloud-offline-outline', text: t('sync.offlineBanner') };
   }

@@ -29,6 +29,7 @@ export default function useLineForm(line, onSave) {
     }),
     onSave(values) {
       const edited = editedLine(line, values);
+      // Pricing refuses a line that breaks a limit, while the form can still show why.
       priceLine(edited);
       onSave(edited);
     },

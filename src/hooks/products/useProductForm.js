@@ -6,6 +6,7 @@ import useForm from '#hooks/useForm';
 import useLeaveGuard from '#hooks/useLeaveGuard';
 import useQuestion from '#hooks/useQuestion';
 import useTask from '#hooks/useTask';
+import useToast from '#hooks/useToast';
 import { parseBarcode } from '#rules/barcode';
 import { addProductLine } from '#rules/cart';
 import { amountField, changedValues, nameField, parsedField, quantityField } from '#rules/fields';
@@ -48,6 +49,7 @@ export default function useProductForm({ product, isForCart, ...start }) {
   const { db, device, cart: store } = useParts();
   const { t } = useWording();
   const { ask, question } = useQuestion();
+  const toast = useToast();
   const { run } = useTask();
   const [id] = useState(() => product?.id ?? newId());
   const [stored, setStored] = useState(product);
@@ -70,7 +72,7 @@ export default function useProductForm({ product, isForCart, ...start }) {
     if (hasNewPhoto) await setProductPhoto(db, device.photoFiles, id, jpeg);
 
     const { cart, put } = store.getState();
-    if (isForCart) await put(addProductLine(cart, saved));
+    if (isForCart) put(addProductLine(cart, saved)).catch(toast.failed);
     leaveUnasked();
   }
 

@@ -7,8 +7,9 @@ import { getBill } from '#services/bills';
 
 function describeOutcome({ t, money }, bill) {
   const name = bill.customerName;
-  if (bill.creditAmount > 0)
+  if (bill.creditAmount > 0) {
     return t('receipt.addedToKhata', { name, amount: money(bill.creditAmount) });
+  }
   if (bill.duesPaid > 0) return t('receipt.takenOffKhata', { name, amount: money(bill.duesPaid) });
   if (changeDue(bill) > 0) return t('receipt.giveChange', { amount: money(changeDue(bill)) });
   return t('receipt.paidInFull');

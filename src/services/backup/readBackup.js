@@ -85,9 +85,9 @@ export async function readPages(file, onPage) {
     const page = { records: [], photos: [] };
     for (const line of texts.slice(offset === 0 ? 1 : 0).map(parseLine)) {
       if (line?.kind === 'end') linesPromised = line.lines;
-      else if (line?.kind === 'photo' && !findBadOrMissingField(PHOTO, line))
+      else if (line?.kind === 'photo' && !findBadOrMissingField(PHOTO, line)) {
         page.photos.push(line);
-      else if (!recordFault(line)) page.records.push(line);
+      } else if (!recordFault(line)) page.records.push(line);
       else throw damaged();
     }
     linesRead += page.records.length + page.photos.length;

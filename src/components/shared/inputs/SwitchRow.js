@@ -15,7 +15,7 @@ export default function SwitchRow({ value, onChange, ...row }) {
           <Switch
             value={value}
             thumbColor={palette.paper}
-            trackColor={{ false: palette.muted, true: palette.primary }}
+            trackColor={{ false: palette.switchedOff, true: palette.primary }}
           />
         </View>
       </ListRow>

@@ -22,8 +22,9 @@ const NASKH = { regular: 'NaskhRegular', strong: 'NaskhBold', heavy: 'NaskhBold'
 // Urdu's tall letters are clipped at any smaller line height or side padding.
 function typeface(variant, text) {
   const { size, weight } = VARIANTS[variant];
-  if (!hasUrdu(text))
+  if (!hasUrdu(text)) {
     return { fontFamily: LATIN[weight], fontSize: size, lineHeight: Math.round(size * 1.35) };
+  }
   if (variant === 'title') {
     return {
       fontFamily: 'Nastaliq',
