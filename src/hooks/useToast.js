@@ -13,7 +13,6 @@ export default function useToast() {
   return useMemo(
     () => ({
       done: (text) => show('good', text),
-      warn: (text) => show('warning', text),
       failed: (error) => show('bad', explain(error)),
     }),
     [explain],
