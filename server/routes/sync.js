@@ -1,13 +1,14 @@
 import { RECORDS_PER_PAGE } from '#constants/limits';
 import { CURRENCIES } from '#constants/trade';
+import { BILL_LETTER, UUID } from '#rules/records/values';
 
 import HttpError from '../HttpError.js';
 import { attach, pull, push } from '../sync.js';
 import having from './having.js';
 
 const NUMBER = { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER };
-const ID = { type: 'string', pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' };
-const LETTER = { type: 'string', pattern: '^[A-Z]{1,6}$' };
+const ID = { type: 'string', pattern: UUID.source };
+const LETTER = { type: 'string', pattern: BILL_LETTER.source };
 const DEVICE = { deviceId: ID, heard: NUMBER };
 const CHANGES = { type: 'array', maxItems: RECORDS_PER_PAGE, items: { type: 'object' } };
 

@@ -1,6 +1,5 @@
 import { MAX_BARCODE_LENGTH } from '#constants/limits';
-import Refusal from '#rules/Refusal';
-import { tidyText, westernDigits } from '#rules/text';
+import { checkLength, tidyText, westernDigits } from '#rules/text';
 
 // From EAN-8 to GTIN-14. Anything shorter is a shop's own code, where 012 is not 12.
 const TRADE_ITEM_NUMBER = /^\d{8,14}$/;
@@ -18,11 +17,7 @@ export function productCode(scanned) {
 }
 
 export function parseBarcode(typed) {
-  const code = productCode(typed);
-  if (code.length > MAX_BARCODE_LENGTH) {
-    throw new Refusal('refusals.tooLong', { most: MAX_BARCODE_LENGTH });
-  }
-  return code;
+  return checkLength(productCode(typed), MAX_BARCODE_LENGTH);
 }
 
 /**

@@ -1,7 +1,7 @@
 import { mixed, string } from 'yup';
 
 import { MAX_LATE_DAYS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '#constants/limits';
-import { parseAmount, parseQuantity } from '#rules/numbers';
+import { checkSign, parseAmount, parseQuantity } from '#rules/numbers';
 import { parsePhone } from '#rules/phone';
 import Refusal, { attempt } from '#rules/Refusal';
 import { tidyText, westernDigits } from '#rules/text';
@@ -29,18 +29,12 @@ export function parsedField(parse, { optional = false } = {}) {
     });
 }
 
-function checkSign(value, { positive = false, signed = false }) {
-  if (positive && value <= 0) throw new Refusal('refusals.notPositive');
-  if (!signed && value < 0) throw new Refusal('refusals.negative');
-  return value;
-}
-
-/** Zero or more, unless `positive` or `signed`. */
+/** Zero or more, unless `positive`. */
 export function amountField(options = {}) {
   return parsedField((typed) => checkSign(parseAmount(typed), options), options);
 }
 
-/** Zero or more, unless `positive` or `signed`. */
+/** Zero or more, unless `positive`. */
 export function quantityField(unit, options = {}) {
   return parsedField((typed) => checkSign(parseQuantity(typed, unit), options), options);
 }

@@ -32,6 +32,13 @@ function parseDecimal(typed, places) {
   return minus && size > 0 ? -size : size;
 }
 
+/** Refuses a value under zero or, with `positive`, one that is not over it. */
+export function checkSign(value, { positive = false } = {}) {
+  if (positive && value <= 0) throw new Refusal('refusals.notPositive');
+  if (value < 0) throw new Refusal('refusals.negative');
+  return value;
+}
+
 export function checkAmount(amount) {
   if (Math.abs(amount) > MAX_PAISA) throw new Refusal('refusals.amountTooLarge');
   return amount;
@@ -72,6 +79,11 @@ export function plainAmount(amount) {
 export function plainQuantity(qty) {
   const [whole, fraction] = splitDecimal(qty, 3);
   return fraction === '000' ? whole : `${whole}.${fraction.replace(/0+$/, '')}`;
+}
+
+/** A figure as text, or nothing where there is no figure. */
+export function orBlank(value, asText) {
+  return typeof value === 'number' ? asText(value) : '';
 }
 
 export function groupThousands(plain) {

@@ -1,3 +1,5 @@
+import Refusal from '#rules/Refusal';
+
 const EASTERN_DIGITS = /[٠-٩۰-۹]/g;
 const URDU_LETTER = /[\u0600-\u06FF\u0750-\u077F\uFB50-\uFDFF\uFE70-\uFEFC]/;
 const DIRECTION_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g;
@@ -16,6 +18,11 @@ export function westernDigits(text) {
 
 export function hasUrdu(text) {
   return URDU_LETTER.test(text);
+}
+
+export function checkLength(text, most) {
+  if (text.length > most) throw new Refusal('refusals.tooLong', { most });
+  return text;
 }
 
 /** PostgreSQL refuses NUL and half an emoji, so no record may hold them. */

@@ -1,12 +1,10 @@
 import { toCsv } from '#rules/catalog/spreadsheet';
 import { dayOf } from '#rules/days';
-import { plainAmount, plainQuantity } from '#rules/numbers';
+import { orBlank, plainAmount, plainQuantity } from '#rules/numbers';
 import { listCustomers } from '#services/customerLists';
 import { listProducts } from '#services/productLists';
 
 const CATALOG_HEADINGS = ['name', 'price', 'cost', 'unit', 'stock', 'barcode'];
-
-const orBlank = (value, asText) => (value === null ? '' : asText(value));
 
 async function shareCsv(files, name, rows) {
   const file = await files.create(`tarazu-${name}.csv`);

@@ -47,7 +47,8 @@ export function payBackAdvance(db, { id = newId(), ...payback }) {
     ]);
     const advance = -(khata?.balance ?? 0);
     if (payback.amount > advance) throw new Refusal('refusals.overAdvance', { field: 'amount' });
-    await addEntryOnce(sql, { id, ...payback, reason: 'payback', direction: 1 }, db.now());
+    const entry = { id, ...payback, reason: 'payback', direction: 1 };
+    await addRecords(sql, [entryRecord(entry, db.now())]);
   });
 }
 

@@ -62,16 +62,18 @@ async function bestSellerIds(db) {
   const { bestSellers } = await getPhoneState(db);
   if (bestSellers.day === day) return bestSellers.ids;
 
-  return db.writeQuietly(async (sql) => {
-    const rows = await sql.all(
+  const rows = await db.read((sql) =>
+    sql.all(
       `SELECT productId, -SUM(SIGN(delta)) AS timesSold FROM billMovements
        WHERE day >= ? AND day < ?
        GROUP BY productId HAVING timesSold > 0 ORDER BY timesSold DESC, productId LIMIT ?`,
       [shiftDay(day, -BEST_SELLER_DAYS), day, BEST_SELLER_COUNT],
-    );
-    const ids = rows.map((row) => row.productId);
-    // An empty ranking is not kept: a restore or first download may be about to bring the bills.
-    if (ids.length > 0) await writePhoneState(sql, { bestSellers: { day, ids } });
-    return ids;
-  });
+    ),
+  );
+  const ids = rows.map((row) => row.productId);
+  // An empty ranking is not kept: a restore or first download may be about to bring the bills.
+  if (ids.length > 0) {
+    await db.writeQuietly((sql) => writePhoneState(sql, { bestSellers: { day, ids } }));
+  }
+  return ids;
 }

@@ -10,7 +10,7 @@ import useQuestion from '#hooks/useQuestion';
 import useToast from '#hooks/useToast';
 import useToday from '#hooks/useToday';
 import { amountField, changedValues, nameField, noteField, phoneField } from '#rules/fields';
-import { plainAmount } from '#rules/numbers';
+import { orBlank, plainAmount } from '#rules/numbers';
 import { phoneText } from '#rules/phone';
 import { addCustomer, editCustomer } from '#services/customers';
 import newId from '#services/newId';
@@ -29,7 +29,7 @@ export default function useCustomerForm(customer) {
     name: customer?.name ?? '',
     phone: customer?.phone ? phoneText(customer.phone, currency) : '',
     note: customer?.note ?? '',
-    creditLimit: typeof customer?.creditLimit === 'number' ? plainAmount(customer.creditLimit) : '',
+    creditLimit: orBlank(customer?.creditLimit, plainAmount),
     amount: '',
     direction: 1,
     day: useToday(),

@@ -10,22 +10,21 @@ import useToast from '#hooks/useToast';
 import { parseBarcode } from '#rules/barcode';
 import { addProductLine } from '#rules/cart';
 import { amountField, changedValues, nameField, parsedField, quantityField } from '#rules/fields';
-import { plainAmount, plainQuantity } from '#rules/numbers';
+import { orBlank, plainAmount, plainQuantity } from '#rules/numbers';
 import newId from '#services/newId';
 import { setProductPhoto, sweepPhotos } from '#services/photos';
 import { addProduct, deleteProduct, editProduct } from '#services/products';
 
 function typedValues(product) {
   const { name = '', barcode, unit = 'pcs', countsStock = true } = product;
-  const typed = (value, asText) => (typeof value === 'number' ? asText(value) : '');
   return {
     name,
     unit,
     countsStock,
     barcode: barcode ?? '',
-    salePrice: typed(product.salePrice, plainAmount),
-    costPrice: typed(product.costPrice, plainAmount),
-    lowStockThreshold: typed(product.lowStockThreshold, plainQuantity),
+    salePrice: orBlank(product.salePrice, plainAmount),
+    costPrice: orBlank(product.costPrice, plainAmount),
+    lowStockThreshold: orBlank(product.lowStockThreshold, plainQuantity),
     stock: '',
   };
 }

@@ -1,8 +1,8 @@
 import { MAX_NAME_LENGTH } from '#constants/limits';
 import { parseBarcode } from '#rules/barcode';
-import { parseAmount, parseQuantity } from '#rules/numbers';
+import { checkSign, parseAmount, parseQuantity } from '#rules/numbers';
 import Refusal from '#rules/Refusal';
-import { foldText } from '#rules/text';
+import { checkLength, foldText } from '#rules/text';
 
 // Each reader turns one cell's text into its value, or refuses it.
 
@@ -28,26 +28,18 @@ const SCIENTIFIC = /^\d([.,]\d+)?e\+\d+$|^\d[.,]\d+e\d+$/i;
 const THOUSANDS_OR_DECIMALS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 
 export function readName(text) {
-  if (text.length > MAX_NAME_LENGTH) {
-    throw new Refusal('refusals.tooLong', { most: MAX_NAME_LENGTH });
-  }
-  return text;
+  return checkLength(text, MAX_NAME_LENGTH);
 }
 
 export function refuseIfUnclear(figure) {
   if (THOUSANDS_OR_DECIMALS.test(figure)) throw new Refusal('catalog.unclearFigure');
 }
 
-function notNegative(value) {
-  if (value < 0) throw new Refusal('refusals.negative');
-  return value;
-}
-
 export function readMoney(text) {
   const figure = text.replace(CURRENCY_MARKS, '');
   // Money has two decimals, so a point before three digits may well mark thousands.
   if (figure.includes('.')) refuseIfUnclear(figure);
-  return notNegative(parseAmount(figure));
+  return checkSign(parseAmount(figure));
 }
 
 // Whether decimals are allowed is checked later, once the product's unit is known.
@@ -68,5 +60,5 @@ export function readBarcode(text) {
 }
 
 export function readThreshold(text) {
-  return notNegative(readQuantity(text));
+  return checkSign(readQuantity(text));
 }

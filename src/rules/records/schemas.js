@@ -2,6 +2,7 @@ import { MAX_PAISA, MAX_BARCODE_LENGTH, MAX_BILL_LINES, MAX_LATE_DAYS } from '#c
 import { CURRENCIES, PAYMENT_METHODS, PAYMENT_TYPES, UNITS } from '#constants/trade';
 import {
   between,
+  BILL_LETTER,
   findBadOrMissingField,
   isAmount,
   isDay,
@@ -69,7 +70,7 @@ export const RECORD_SCHEMAS = {
     deleted: isFlag,
   },
   bill: {
-    letter: matching(/^[A-Z]{1,6}$/),
+    letter: matching(BILL_LETTER),
     sequence: between(1, 999_999_999),
     lines: listOf(isBillLine, MAX_BILL_LINES),
     subtotal: isAmount,

@@ -4,7 +4,8 @@ import { isStorable } from '#rules/text';
 // Tests for the values a record may hold. They are plain functions, where forms use yup, because
 // a restore or a push runs them on every line of every bill.
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+export const BILL_LETTER = /^[A-Z]{1,6}$/;
+export const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const DAY = /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/;
 const LAST_MOMENT = Date.UTC(9999, 0, 1);
 
