@@ -5,7 +5,7 @@ Candles,,variable,12
 ,,90,5
 Vermicelli,150 g,85,30`;
 
-async function selling({ page, press, tap, type, sample, shoot }) {
+async function selling({ page, t, press, tap, type, sample, shoot }) {
   await page.getByText('Rs').first().waitFor();
   await shoot('pos-empty');
   for (const name of ['Washing', 'Sugar', 'Milk']) {
@@ -33,9 +33,18 @@ async function selling({ page, press, tap, type, sample, shoot }) {
   await press('common.cancel');
   await press('pos.hold');
   await shoot('hold');
+  await press('pos.clearBill');
+  await shoot('sheet-clear-bill');
+  await press('common.cancel');
   await press('common.close');
   await press('pos.heldCount', { count: 2 });
   await shoot('held-bills');
+  await press('pos.holdLabelExample');
+  await shoot('sheet-park-first');
+  await press('common.cancel');
+  await press('pos.deleteHeld', { name: t('pos.holdLabelExample') });
+  await shoot('sheet-delete-held');
+  await press('common.cancel');
   await press('common.back');
   await press('camera.scan');
   await shoot('camera-denied');
@@ -63,13 +72,16 @@ async function paying({ press, tap, type, sample, shoot }) {
   await press('receipt.newBill');
 }
 
-async function stocking({ press, tap, type, sample, pickFile, shoot }) {
+async function stocking({ t, press, tap, type, sample, pickFile, shoot }) {
   await press('products.title');
   await shoot('products');
   await press('stockFilters.low', { total: 3 });
   await shoot('products-low');
   await tap(sample('Tea'));
   await shoot('product');
+  await press('products.delete');
+  await shoot('sheet-delete-product');
+  await press('common.cancel');
   for (const sheet of ['receive', 'adjust']) {
     await press(`products.${sheet}`);
     await shoot(`stock-${sheet}`);
@@ -91,6 +103,9 @@ async function stocking({ press, tap, type, sample, pickFile, shoot }) {
   await shoot('import');
   await pickFile('catalog.pick', CATALOG.replace('Sugar', sample('Sugar')));
   await shoot('import-preview');
+  await tap(`${t('catalogFields.price')}: Rate`);
+  await shoot('sheet-column');
+  await press('common.close');
   await press('catalog.importCount', { count: 2 });
   await shoot('import-summary');
   await press('common.done');

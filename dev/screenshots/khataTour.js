@@ -27,6 +27,25 @@ async function collecting({ press, tap, type, sample, shoot }) {
   await press('common.back');
 }
 
+async function settling({ press, tap, type, sample, shoot }) {
+  await tap(sample('Zainab'));
+  await press('common.more');
+  await press('khata.delete');
+  await shoot('sheet-delete-customer');
+  await press('common.cancel');
+  await press('newEntry.udhaar');
+  await shoot('sheet-udhaar');
+  await press('common.close');
+  await press('newEntry.payment');
+  await type('khata.amount', '300');
+  await press('common.save');
+  await press('khata.keepAdvance');
+  await press('newEntry.payback');
+  await shoot('sheet-pay-back');
+  await press('common.close');
+  await press('common.back');
+}
+
 async function reviewing({ page, t, press, shoot }) {
   await press('reports.title');
   await shoot('reports-today');
@@ -81,5 +100,5 @@ async function largeAmounts({ press, tap, type, sample, shoot }) {
 }
 
 export default async function khataTour(visitor) {
-  for (const part of [collecting, reviewing, largeAmounts]) await part(visitor);
+  for (const part of [collecting, settling, reviewing, largeAmounts]) await part(visitor);
 }

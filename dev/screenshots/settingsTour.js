@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { LANGUAGE_NAMES } from '../../src/locales/createWording.js';
 import { TEST_LOGINS } from '../backend/testLogins.js';
 
@@ -7,13 +9,27 @@ async function settings({ backend, press, tap, pickFile, shoot }) {
   await press('settings.language');
   await shoot('language');
   await press('common.close');
+  for (const choice of ['theme', 'receiptWidth']) {
+    await press(`settings.${choice}`);
+    await shoot(`sheet-${choice}`);
+    await press('common.close');
+  }
   await press('settings.shopDetails');
   await shoot('shop-details');
+  await press('settings.currency');
+  await shoot('sheet-currency');
+  await press('common.close');
   await press('common.back');
   await press('account.signIn');
   await tap(TEST_LOGINS[0]);
   await press('account.syncNow');
   await shoot('account');
+  await press('account.signOut');
+  await shoot('sheet-sign-out');
+  await press('common.cancel');
+  await pickFile('backup.restore', readFileSync('tests/fixtures/format-1.jsonl'));
+  await shoot('sheet-restore');
+  await press('common.cancel');
   await pickFile('backup.restore', 'not a backup');
   await shoot('restore-refused');
   await press('common.ok');
@@ -28,6 +44,7 @@ async function settings({ backend, press, tap, pickFile, shoot }) {
   await press('erase.phone');
   await shoot('erase-phone');
   await press('erase.phone');
+  await shoot('sheet-erase');
   await press('erase.forGood');
 }
 
