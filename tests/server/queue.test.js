@@ -175,6 +175,17 @@ describe('a photo', () => {
     expect(await photosOn(second)).toEqual([jpegOf(9, 9)]);
   });
 
+  test('that the server refuses shows as an error', async () => {
+    await setPhoto(first, jpegOf(801, 8));
+
+    await first.sync.run();
+
+    expect(syncStateOf(first)).toMatchObject({
+      status: 'error',
+      error: { values: { status: 422 } },
+    });
+  });
+
   test('is kept on the other phone for offline use', async () => {
     await setPhoto(first, jpegOf(8, 8));
 

@@ -4,13 +4,17 @@ import { readLinkedState } from '#services/sync/link';
 
 const REFUSED_PHOTO = [400, 413, 415, 422];
 
-/** Uploads waiting photos. One that the server refuses stays on the phone and holds up no other. */
+/**
+ * Uploads waiting photos. One that the server refuses stays on the phone and holds up nothing, so
+ * its refusal is returned, not thrown.
+ */
 export async function uploadPhotos(link) {
   const { db, cloud, device } = link;
   const readWaiting = () => db.read((sql) => sql.all('SELECT * FROM photos WHERE isUploaded = 0'));
-  if ((await readWaiting()).length === 0) return;
+  if ((await readWaiting()).length === 0) return null;
   await sweepPhotos(db, device.photoFiles);
 
+  let refusal = null;
   for (const photo of await readWaiting()) {
     await db.read((sql) => readLinkedState(sql, link));
     try {
@@ -18,8 +22,10 @@ export async function uploadPhotos(link) {
       await db.write((sql) => noteUpload(sql, link, photo, url));
     } catch (error) {
       if (!REFUSED_PHOTO.includes(error.values?.status)) throw error;
+      refusal = error;
     }
   }
+  return refusal;
 }
 
 async function noteUpload(sql, link, photo, url) {

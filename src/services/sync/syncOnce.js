@@ -14,7 +14,7 @@ async function exchange(link, onProgress) {
   onProgress(null);
   if (await pushAll(link)) await pullAll(link);
 
-  await uploadPhotos(link);
+  const photoRefusal = await uploadPhotos(link);
   if (await pushAll(link)) await pullAll(link);
   await downloadPhotos(link);
 
@@ -22,6 +22,7 @@ async function exchange(link, onProgress) {
     await readLinkedState(sql, link);
     await writePhoneState(sql, { lastSyncedAt: link.db.now() });
   });
+  if (photoRefusal) throw photoRefusal;
 }
 
 /** One whole round of sync. `onProgress` hears how far a long download has got, then null. */
